@@ -1,0 +1,13 @@
+export const KNOWN_SPECIES_CODES = [
+  'Cm',
+  'Cc',
+  'Ei',
+  'Lo',
+  'Lk',
+  'Dc',
+  'Nd',
+] as const;
+export const SPECIES_CODES = [...KNOWN_SPECIES_CODES, 'unknown'] as const;
+
+export type KnownSpeciesCode = (typeof KNOWN_SPECIES_CODES)[number];
+export type SpeciesCode = (typeof SPECIES_CODES)[number];

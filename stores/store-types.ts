@@ -1,0 +1,135 @@
+import type {StoreApi} from 'zustand/vanilla';
+import type {
+  Credentials,
+  PendingRequest,
+  Profile,
+  ResetConfirmation,
+  ScientistRequestBody,
+} from '../models/account';
+import type {AppErrorCode} from '../models/app-error';
+import type {Language} from '../models/language';
+import type {
+  LocalObservation,
+  LoggedObservation,
+  ObservationInput,
+} from '../models/local-observation';
+
+export interface Settings {
+  language: Language;
+  /** The fixed cell of a named region, never the user's own cell. */
+  homeRegion: string | null;
+  hasCompletedOnboarding: boolean;
+  isNightMode: boolean;
+}
+
+export interface SettingsState extends Settings {
+  updateSettings(changes: Partial<Settings>): void;
+}
+
+export interface Account extends Profile {
+  email: string;
+}
+
+export interface SessionState {
+  /** Null for a guest. */
+  account: Account | null;
+  /** The address of an account that a 401 signed out, until the next sign-in. */
+  expiredEmail: string | null;
+  signUp(credentials: Credentials): Promise<void>;
+  signIn(credentials: Credentials): Promise<void>;
+  /** Succeeds offline too. */
+  signOut(): Promise<void>;
+  requestPasswordReset(email: string): Promise<void>;
+  /** Sets the password, then signs in with it. */
+  confirmPasswordReset(confirmation: ResetConfirmation): Promise<void>;
+  requestScientistRole(body: ScientistRequestBody): Promise<void>;
+  /** Deletes the account on the server, then its records on the device. */
+  deleteAccount(): Promise<void>;
+  listPendingRequests(): Promise<PendingRequest[]>;
+  decideRequest(
+    requestId: string,
+    decision: 'approve' | 'reject',
+  ): Promise<void>;
+}
+
+export interface ObservationsState {
+  /** The current user's records that are not deleted. */
+  observationsById: ReadonlyMap<string, LocalObservation>;
+  /**
+   * The same records, latest `observedAt` first. The array keeps its identity
+   * when only sync state changes.
+   */
+  observationList: readonly LoggedObservation[];
+  /** True while older records are being read from storage. */
+  isLoading: boolean;
+  /** Drafts, and records or deletions that the server has not confirmed. */
+  pendingCount: number;
+  /** Stored records that failed to parse. They are kept unchanged. */
+  unreadableCount: number;
+  /** Records of accounts that are signed out, and how many of them are unsent. */
+  hiddenCount: number;
+  hiddenUnsentCount: number;
+  /**
+   * Creates or updates the record with `input.id`; resolves once it is durable.
+   * `initialInput` is the record as the form opened it: only differences from
+   * it are applied, so changes that synced while the form was open are kept.
+   */
+  saveObservation(
+    input: ObservationInput,
+    initialInput?: ObservationInput,
+  ): Promise<void>;
+  deleteObservation(observationId: string): Promise<void>;
+  eraseHiddenObservations(): Promise<void>;
+  /**
+   * Resolves with a URI for `Image`, downloading the photo if it is only on the
+   * server. Also serves the photos of an unsaved form.
+   */
+  loadPhotoUri(
+    observationId: string,
+    photoId: string,
+    size: 'thumbnail' | 'full',
+  ): Promise<string>;
+}
+
+export interface UnfinishedForm {
+  /** JSON that the form validates when it restores it. */
+  values: unknown;
+  photoIds: string[];
+}
+
+export interface UnfinishedFormState {
+  /** The current user's unsaved form. It survives a restart and never uploads. */
+  unfinishedForm: UnfinishedForm | null;
+  persistForm(form: UnfinishedForm): Promise<void>;
+  /** Also removes the files of the form's photos that no record lists. */
+  clearForm(): Promise<void>;
+}
+
+export interface SyncProgress {
+  step: 'account' | 'records' | 'download' | 'photos';
+  completedCount: number;
+  /** Null when unknown. */
+  totalCount: number | null;
+}
+
+export interface SyncStatusState {
+  isOnline: boolean;
+  /** Null while no sync runs. */
+  progress: SyncProgress | null;
+  /** Why the latest sync was incomplete; null if it was complete. */
+  errorCode: AppErrorCode | null;
+  lastSyncedAtMs: number | null;
+  /** Retries at once, ignoring backoff. Never rejects. */
+  syncNow(): Promise<void>;
+}
+
+/** Every action that returns a promise rejects with an `AppError`. */
+export interface AppStores {
+  settings: StoreApi<SettingsState>;
+  session: StoreApi<SessionState>;
+  observations: StoreApi<ObservationsState>;
+  unfinishedForm: StoreApi<UnfinishedFormState>;
+  sync: StoreApi<SyncStatusState>;
+  /** Cancels timers and subscriptions. */
+  dispose(): void;
+}
