@@ -1,7 +1,3 @@
-import {
-  type CoordinateResult,
-  evaluateAnglePair,
-} from './coordinate-evaluation';
 import {isProbablePosition} from './coordinate-evidence';
 import {readAnglePairs} from './coordinate-grammar';
 import {
@@ -30,13 +26,18 @@ const ALL_LINKS_PATTERN = new RegExp(LINK_PATTERN.source, 'gi');
 
 /** A superset of the evidence that `isProbablePosition` accepts. Text without any is not tokenized. */
 const EVIDENCE_PATTERN =
-  /\d[.,]\d\d|\d\s{0,3}(?:[°*']|(?:d|deg[a-zé]*|grados?|n|s|north|nord|norte|south|sud|sur)(?![a-zà-ÿ']))|(?<![a-zà-ÿ])(?:n|s|north|nord|norte|south|sud|sur)\W{0,4}\d|(?<!\d)-\s{0,3}\d|\blat(?:itude?)?(?![a-z])|gps|wgs|\bpos|coord|loca[lt]i|ubicaci/i;
+  /\d[.,]\d\d|\d[\s:-]{1,3}\d\d?[\s:-]{1,3}\d\d?[.,]\d|\d\s{0,3}(?:[°*']|(?:d|deg[a-zé]*|grados?|n|s|north|nord|norte|south|sud|sur)(?![a-zà-ÿ']))|(?<![a-zà-ÿ])(?:n|s|north|nord|norte|south|sud|sur)\W{0,4}\d|(?<!\d)-\s{0,3}\d|\blat(?:itude?)?(?![a-z])|gps|wgs|\bpos|coord|loca[lt]i|ubicaci/i;
 
 /** Two values with at least four decimals, whatever the few words between them. */
 const PRECISE_VALUES_PATTERN =
   /-?(?<!\d\.?)(?:1[0-7]\d|\d\d?)[.,]\d{4,20}(?!\.?\d)\D{1,40}(?:1[0-7]\d|\d\d?)[.,]\d{4,20}(?!\.?\d)/;
 
-function getCoordinates(result: CoordinateResult): Coordinates | null {
+/** Signed decimals after a phone keyboard has inserted a space after each full stop. */
+const SPACED_DECIMALS_PATTERN =
+  /(?<![\w.])(?:-\d\d?\. \d{3,8}[ ,;]{1,3}-?|\d\d?\. \d{3,8}[ ,;]{1,3}-)\d{1,3}\. \d{3,8}/;
+
+function readCoordinates(text: string): Coordinates | null {
+  const result = parseCoordinates(text);
   return result.success ? result.data : null;
 }
 
@@ -47,7 +48,7 @@ function findLink(text: string): CoordinateMatch | null {
       return {
         startIndex: index,
         endIndex: index + link.length,
-        coordinates: getCoordinates(parseCoordinates(link)),
+        coordinates: readCoordinates(link),
       };
     }
   }
@@ -92,11 +93,13 @@ function findAnglePair(text: string): CoordinateMatch | null {
           canChangeReading(previousToken) ||
           canChangeReading(tokens[pair[1].endIndex])
         );
+      const {startIndex} = firstToken;
+      const endIndex = lastToken.startIndex + lastToken.text.length;
       return {
-        startIndex: firstToken.startIndex,
-        endIndex: lastToken.startIndex + lastToken.text.length,
+        startIndex,
+        endIndex,
         coordinates: isReliable
-          ? getCoordinates(evaluateAnglePair(pair))
+          ? readCoordinates(text.slice(startIndex, endIndex))
           : null,
       };
     }
@@ -106,7 +109,7 @@ function findAnglePair(text: string): CoordinateMatch | null {
 
 /** Finds the first geographic position in free text, in linear time. */
 export function findCoordinatesInText(text: string): CoordinateMatch | null {
-  if (!/[\d/]/.test(text)) {
+  if (!/[\d/\uff10-\uff19]/.test(text)) {
     return null;
   }
   const normalizedText = normalizeCharacters(text);
@@ -115,7 +118,8 @@ export function findCoordinatesInText(text: string): CoordinateMatch | null {
     findUnparsedPosition(normalizedText, GRID_REFERENCE_PATTERN),
     EVIDENCE_PATTERN.test(normalizedText)
       ? (findAnglePair(normalizedText) ??
-        findUnparsedPosition(normalizedText, PRECISE_VALUES_PATTERN))
+        findUnparsedPosition(normalizedText, PRECISE_VALUES_PATTERN) ??
+        findUnparsedPosition(normalizedText, SPACED_DECIMALS_PATTERN))
       : null,
   ].filter(match => match !== null);
   return (

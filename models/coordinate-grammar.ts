@@ -83,6 +83,13 @@ export function readAngles(
   return angles;
 }
 
+/** The letter O on only one angle may be a mistyped zero, so it is not explicit. */
+function hasExplicitSign({hemisphere, sign}: Angle): boolean {
+  return hemisphere
+    ? hemisphere.text.toLowerCase() !== 'o'
+    : sign !== undefined;
+}
+
 /** Rejects splits that leave a hemisphere, a label or a number without an owner. */
 function isConsistentPair(pair: AnglePair): boolean {
   const [first, second] = pair;
@@ -90,7 +97,8 @@ function isConsistentPair(pair: AnglePair): boolean {
   return (
     (first.parts.length === second.parts.length ||
       pair.every(angle => angle.unitCount > 0)) &&
-    (pair.every(angle => angle.hemisphere ?? angle.sign) ||
+    (hasHemispheres ||
+      pair.every(hasExplicitSign) ||
       pair.every(angle => !angle.hemisphere)) &&
     (hasHemispheres || !first.label === !second.label)
   );

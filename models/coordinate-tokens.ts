@@ -38,6 +38,8 @@ const VOCABULARY: [lexemes: string, content: TokenContent][] = [
   ["' m min minute minutes minuto minutos", {kind: 'unit', partIndex: 1}],
   [`" '' sec seconds secondes seg segundos`, {kind: 'unit', partIndex: 2}],
   [', ; / |', {kind: 'separator'}],
+  [':', {kind: 'joiner'}],
+  ['+', {kind: 'sign', sign: 1}],
   [
     'gps wgs84 pos position posición posicion location localisation ubicación ubicacion coord coords coordinates coordonnées coordonnees coordenadas',
     {kind: 'keyword'},
@@ -146,8 +148,6 @@ export function tokenizeCoordinates(normalizedText: string): Token[] {
       }
     } else if (lexeme === '-') {
       addToken(classifyHyphen(text, index, previousToken), lexeme, index);
-    } else if (lexeme === '+') {
-      addToken({kind: 'sign', sign: 1}, lexeme, index);
     } else if (previousToken?.kind === 'number' || !/^['"]/.test(lexeme)) {
       // A quote that follows no number is punctuation, not a unit.
       const content = CONTENT_BY_LEXEME.get(lexeme.toLowerCase());

@@ -26,7 +26,7 @@ describe('parseCoordinates', () => {
   test.each([
     [' \u00a0', 'empty'],
     ['Temae beach', 'unrecognized'],
-    ['1e1, 2e1', 'unrecognized'],
+    ['1e1, 2e1', 'ambiguous'],
     ['x=-61.5331 y=16.2411', 'unrecognized'],
     ['1'.repeat(5000), 'unrecognized'],
     ['-17.5388', 'incomplete'],
