@@ -12,7 +12,7 @@ import {
 import {regionCodeSchema} from './region';
 import {ROLES} from './roles';
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -30,6 +30,8 @@ export const signUpBodySchema = z.strictObject({
   password: newPasswordSchema,
   language: languageSchema.default('en'),
 });
+
+export type SignUpBody = z.infer<typeof signUpBodySchema>;
 
 export const loginBodySchema = z.strictObject({
   email: emailSchema,
@@ -59,6 +61,8 @@ export const preferencesBodySchema = z.strictObject({
   language: languageSchema.optional(),
   homeRegion: regionCodeSchema.nullable().optional(),
 });
+
+export type Preferences = z.infer<typeof preferencesBodySchema>;
 
 export const scientistRequestBodySchema = z.strictObject({
   institution: z.string().trim().min(1).max(MAX_INSTITUTION_LENGTH),
@@ -108,6 +112,8 @@ export const authenticationSchema = z.object({
   token: z.string().min(1),
   user: userSchema,
 });
+
+export type Authentication = z.infer<typeof authenticationSchema>;
 
 /** The response of `GET /me` and `PATCH /me`. `scientistRequest` is the latest. */
 export const profileSchema = z.object({

@@ -44,3 +44,36 @@ export const errorResponseSchema = z.object({
 });
 
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
+
+interface ApiErrorDetails {
+  fields?: Record<string, string>;
+  observation?: ErrorResponse['observation'];
+  /** The value of the `Retry-After` header. */
+  retryAfterSeconds?: number;
+}
+
+/** A refusal. `message` and `fields` must not contain submitted keys or values. */
+export class ApiError extends Error {
+  readonly code: ApiErrorCode;
+  readonly status: number;
+  readonly details: ApiErrorDetails;
+
+  constructor(
+    code: ApiErrorCode,
+    message: string,
+    details: ApiErrorDetails = {},
+  ) {
+    super(message);
+    this.code = code;
+    this.status = STATUS_BY_ERROR_CODE[code];
+    this.details = details;
+  }
+
+  toResponseBody(): ErrorResponse {
+    const {fields, observation} = this.details;
+    return {
+      error: {code: this.code, message: this.message, ...(fields && {fields})},
+      ...(observation && {observation}),
+    };
+  }
+}

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {createTypedSchema} from './field-schemas';
-import {MAX_PHOTO_COUNT} from './limits';
+import {DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_PHOTO_COUNT} from './limits';
 import {locationCiphertextSchema} from './location';
 import {
   idSchema,
@@ -54,6 +54,8 @@ export const observationUpdateSchema = createTypedSchema(
   {createObjectSchema: z.strictObject, extraDetailsByType},
 );
 
+export type ObservationUpdate = z.infer<typeof observationUpdateSchema>;
+
 /** An observation as the server returns it. */
 export const storedObservationSchema = createTypedSchema(
   {
@@ -77,6 +79,24 @@ export const tombstoneSchema = z.object({
 
 export type Tombstone = z.infer<typeof tombstoneSchema>;
 
+/** The query string of `GET /observations`. */
+export const observationQuerySchema = z.strictObject({
+  mine: z.literal('1'),
+  cursor: z
+    .string()
+    .regex(/^\d{0,15}$/, 'must be the nextCursor of an earlier page')
+    .default('0'),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(MAX_PAGE_SIZE)
+    .default(DEFAULT_PAGE_SIZE),
+  includeDeleted: z.enum(['0', '1']).default('0'),
+});
+
+export type ObservationQuery = z.infer<typeof observationQuerySchema>;
+
 /** `nextCursor` is valid on the last page too: it resumes at later changes. */
 export const observationPageSchema = z.object({
   items: z.array(z.union([tombstoneSchema, storedObservationSchema])),
@@ -85,6 +105,14 @@ export const observationPageSchema = z.object({
 });
 
 export type ObservationPage = z.infer<typeof observationPageSchema>;
+
+/** The text parts of `POST /photos`. */
+export const photoFieldsSchema = z.strictObject({
+  id: idSchema,
+  observationId: idSchema,
+});
+
+export type PhotoFields = z.infer<typeof photoFieldsSchema>;
 
 /** The response of `POST /photos`. */
 export const uploadedPhotoSchema = z.object({
