@@ -7,6 +7,7 @@ export type AppErrorCode =
   | 'unexpected_response'
   | 'storage_failed'
   | 'photo_missing'
+  | 'too_many_photos'
   | 'unexpected_error';
 
 /** The error with which store actions and services reject. */

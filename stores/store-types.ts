@@ -53,7 +53,10 @@ export interface SessionState {
 }
 
 export interface ObservationsState {
-  /** The current user's records that are not deleted. */
+  /**
+   * The current user's records that are not deleted. A live view with a new
+   * identity after each change, not a snapshot.
+   */
   observationsById: ReadonlyMap<string, LocalObservation>;
   /**
    * The same records, latest `observedAt` first. The array keeps its identity
@@ -92,17 +95,22 @@ export interface ObservationsState {
 }
 
 export interface UnfinishedForm {
+  /** The id under which the form saves. It ties the form to its owner. */
+  observationId: string;
   /** JSON that the form validates when it restores it. */
   values: unknown;
   photoIds: string[];
 }
 
 export interface UnfinishedFormState {
-  /** The current user's unsaved form. It survives a restart and never uploads. */
+  /** The current user's latest unsaved form. It survives a restart and never uploads. */
   unfinishedForm: UnfinishedForm | null;
   persistForm(form: UnfinishedForm): Promise<void>;
-  /** Also removes the files of the form's photos that no record lists. */
-  clearForm(): Promise<void>;
+  /**
+   * Removes the form with `observationId`, by default `unfinishedForm`, and the
+   * files of its photos that no record lists.
+   */
+  clearForm(observationId?: string): Promise<void>;
 }
 
 export interface SyncProgress {
@@ -119,8 +127,10 @@ export interface SyncStatusState {
   /** Why the latest sync was incomplete; null if it was complete. */
   errorCode: AppErrorCode | null;
   lastSyncedAtMs: number | null;
-  /** Retries at once, ignoring backoff. Never rejects. */
+  /** The user's command: retries everything at once, refused records too. Never rejects. */
   syncNow(): Promise<void>;
+  /** For a return to the foreground: as `syncNow`, but leaves refused records alone. */
+  resumeSync(): Promise<void>;
 }
 
 /** Every action that returns a promise rejects with an `AppError`. */
