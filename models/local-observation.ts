@@ -28,7 +28,7 @@ export interface SyncFailure {
   retryAtMs: number | null;
 }
 
-/** A record as the device stores it. */
+/** A record as the screens see it. */
 export type LocalObservation = LoggedObservation & {
   syncState: SyncState;
   syncFailure: SyncFailure | null;

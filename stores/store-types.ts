@@ -13,6 +13,7 @@ import type {
   LoggedObservation,
   ObservationInput,
 } from '../models/local-observation';
+import type {SyncProgress} from '../models/sync-progress';
 
 export interface Settings {
   language: Language;
@@ -113,12 +114,7 @@ export interface UnfinishedFormState {
   clearForm(observationId?: string): Promise<void>;
 }
 
-export interface SyncProgress {
-  step: 'account' | 'records' | 'download' | 'photos';
-  completedCount: number;
-  /** Null when unknown. */
-  totalCount: number | null;
-}
+export type {SyncProgress};
 
 export interface SyncStatusState {
   isOnline: boolean;
