@@ -1,6 +1,7 @@
 const nodeProject = {
   testEnvironment: 'node',
-  transform: {'\\.tsx?$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  transform: {'\\.(tsx?|mjs)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
+  transformIgnorePatterns: ['node_modules/(?!exifr/)'],
 };
 
 function createProject(name, options) {
@@ -27,7 +28,7 @@ module.exports = {
         '\\.svg$': '<rootDir>/test/support/svg-transformer.js',
       },
       transformIgnorePatterns: [
-        'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|react-error-boundary))',
+        'node_modules/(?!(@?react-native|@react-navigation|exifr|lucide-react-native|react-error-boundary))',
       ],
     }),
     createProject('acceptance', {

@@ -1,0 +1,31 @@
+export const common = {
+  appName: 'Honulog',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  edit: 'Edit',
+  delete: 'Delete',
+  retry: 'Try again',
+  yes: 'Yes',
+  no: 'No',
+  newObservation: 'New observation',
+  myObservations: 'My observations',
+  species: 'Species',
+  openSettings: 'Open phone settings',
+  nightModeOn: 'Turn on night mode',
+  nightModeOff: 'Turn off night mode',
+  noFlashReminder:
+    'No flash and no white light: they turn nesting turtles away and lead hatchlings astray.',
+  tabs: {
+    Home: 'Home',
+    Observations: 'Logbook',
+    Species: 'Species',
+    Settings: 'Settings',
+  },
+  screenFailure: {
+    title: 'This screen could not be shown',
+    message: 'Your observations are safe and keep syncing.',
+  },
+};

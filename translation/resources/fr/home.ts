@@ -1,0 +1,19 @@
+import type {home as english} from '../en/home';
+
+export const home: typeof english = {
+  title: 'Vous avez vu une tortue ?',
+  subtitle:
+    'Chaque tortue, trace ou nid signalé aide à les protéger. Même sans réseau.',
+  observationCount_zero: 'Votre carnet commence ici',
+  observationCount_one: '{{formattedCount}} observation dans votre carnet',
+  observationCount_other: '{{formattedCount}} observations dans votre carnet',
+  speciesSubtitle: 'Apprenez à distinguer les sept tortues marines',
+  guestPrompt:
+    'Vous pouvez déjà tout noter. Connectez-vous pour envoyer vos observations au projet de conservation.',
+  expiredPrompt:
+    'Votre session est terminée. Connectez-vous avec {{email}} pour voir et envoyer vos observations : aucune n’est perdue.',
+  unreadable_one:
+    '{{count}} observation de ce téléphone est illisible. Elle est conservée telle quelle : mettez l’application à jour, sans la désinstaller.',
+  unreadable_other:
+    '{{count}} observations de ce téléphone sont illisibles. Elles sont conservées telles quelles : mettez l’application à jour, sans la désinstaller.',
+};
