@@ -1,0 +1,59 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactElement, ReactNode} from 'react';
+import {FlexColumn, Panel, Row} from '../../stylesheets/layout';
+import {BodyText, RowTitle} from '../../stylesheets/typography';
+import {Button, type ButtonProps} from './Button';
+import {Icon, type IconComponent} from './Icon';
+import {useAnnouncement} from './use-announcement';
+
+const STYLE_BY_SEVERITY = {
+  info: {icon: Info, color: 'primary'},
+  success: {icon: CircleCheck, color: 'success'},
+  warning: {icon: TriangleAlert, color: 'warning'},
+  error: {icon: CircleAlert, color: 'error'},
+} as const;
+
+interface NoticeProps {
+  severity?: keyof typeof STYLE_BY_SEVERITY;
+  icon?: IconComponent;
+  title?: string;
+  message?: string;
+  actions?: readonly ButtonProps[];
+  children?: ReactNode;
+}
+
+/** An inline message with optional actions. An error is announced. */
+export function Notice({
+  severity = 'info',
+  icon,
+  title,
+  message,
+  actions = [],
+  children,
+}: NoticeProps): ReactElement {
+  const style = STYLE_BY_SEVERITY[severity];
+  const isError = severity === 'error';
+  useAnnouncement(isError ? message : undefined);
+  return (
+    <Panel role={isError ? 'alert' : undefined} $gap={10}>
+      <Row $gap={10} $align="flex-start">
+        <Icon icon={icon ?? style.icon} color={style.color} />
+        <FlexColumn $gap={2}>
+          {title ? <RowTitle $color={style.color}>{title}</RowTitle> : null}
+          {message ? <BodyText>{message}</BodyText> : null}
+          {children}
+        </FlexColumn>
+      </Row>
+      {actions.length > 0 && (
+        <Row $gap={8} $justify="flex-end" $wrap>
+          {actions.map(action => (
+            <Button key={action.label} variant="secondary" {...action} />
+          ))}
+        </Row>
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,71 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {FlexColumn, Page} from '../../stylesheets/layout';
+import {PAGE_PADDING} from '../../stylesheets/metrics';
+import {PageTitle} from '../../stylesheets/typography';
+import {AppHeader} from './AppHeader';
+import {PageScrollView} from './PageScrollView';
+
+export interface PageLayoutProps {
+  /** Shown at the top of a scrollable page. */
+  title?: string;
+  /** Set to false for a list or a map: the children then fill the page, unpadded. */
+  isScrollable?: boolean;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  startAction?: ReactNode;
+  endAction?: ReactNode;
+  children: ReactNode;
+}
+
+const InsetPage = styled(Page)<{$insetBottom: number}>`
+  padding-bottom: ${({$insetBottom}) => $insetBottom}px;
+`;
+
+// An edge-to-edge Android window is not resized for the keyboard, so both
+// platforms need the padding behavior.
+const KeyboardAvoidingBody = styled.KeyboardAvoidingView.attrs({
+  behavior: 'padding',
+})`
+  flex: 1;
+`;
+
+const Footer = styled.View`
+  gap: 8px;
+  padding: 10px ${PAGE_PADDING}px;
+  border-top-width: ${StyleSheet.hairlineWidth}px;
+  border-top-color: ${({theme}) => theme.colors.divider};
+`;
+
+/** The header, body and footer shared by `Screen` and `ModalScreen`. */
+export function PageLayout({
+  title,
+  isScrollable = true,
+  footer,
+  startAction,
+  endAction,
+  hasTabBar = false,
+  children,
+}: PageLayoutProps & {hasTabBar?: boolean}): ReactElement {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <InsetPage $insetBottom={hasTabBar ? 0 : bottom}>
+      <AppHeader startAction={startAction} endAction={endAction} />
+      <KeyboardAvoidingBody>
+        <FlexColumn>
+          {isScrollable ? (
+            <PageScrollView>
+              {title ? <PageTitle>{title}</PageTitle> : null}
+              {children}
+            </PageScrollView>
+          ) : (
+            children
+          )}
+        </FlexColumn>
+        {footer ? <Footer>{footer}</Footer> : null}
+      </KeyboardAvoidingBody>
+    </InsetPage>
+  );
+}
