@@ -1,0 +1,81 @@
+import {useFormik} from 'formik';
+import type {TFunction} from 'i18next';
+import {useTranslation} from 'react-i18next';
+import type {z} from 'zod';
+import {RESET_CODE_LENGTH} from '../../models/limits';
+import {useAsyncAction} from '../generic/use-async-action';
+
+/** The props that connect a `TextField` to a form. */
+export interface FieldBinding {
+  value: string;
+  error: string | undefined;
+  onChangeText(text: string): void;
+}
+
+interface AccountFormOptions<FieldName extends string, Body> {
+  /** The schema with which the server validates the same request. */
+  schema: z.ZodType<Body>;
+  initialValues: Partial<Record<FieldName, string>>;
+  onSubmit(body: Body): Promise<void>;
+}
+
+export interface AccountForm<FieldName extends string> {
+  bindField(name: FieldName): FieldBinding;
+  submit(): void;
+  isBusy: boolean;
+  /** Why the request failed. */
+  errorMessage: string | undefined;
+}
+
+function describeIssue(t: TFunction, issue: z.core.$ZodIssue): string {
+  switch (issue.code) {
+    case 'too_small':
+      return t('account.validation.tooShort', {min: issue.minimum});
+    case 'too_big':
+      return t('account.validation.tooLong', {max: issue.maximum});
+    default:
+      return issue.path[0] === 'code'
+        ? t('account.validation.code', {length: RESET_CODE_LENGTH})
+        : t('account.validation.email');
+  }
+}
+
+/** A form of text fields whose errors show from the first submission on. */
+export function useAccountForm<FieldName extends string, Body>({
+  schema,
+  initialValues,
+  onSubmit,
+}: AccountFormOptions<FieldName, Body>): AccountForm<FieldName> {
+  const {t} = useTranslation();
+  const {runAction, isBusy, errorMessage} = useAsyncAction();
+  const formik = useFormik<Partial<Record<string, string>>>({
+    initialValues,
+    validate: values =>
+      Object.fromEntries(
+        schema.safeParse(values).error?.issues.map(issue => {
+          const name = String(issue.path[0]);
+          return [
+            name,
+            values[name]?.trim()
+              ? describeIssue(t, issue)
+              : t('account.validation.required'),
+          ];
+        }) ?? [],
+      ),
+    onSubmit: values => runAction(() => onSubmit(schema.parse(values))),
+  });
+  return {
+    bindField: name => ({
+      value: formik.values[name] ?? '',
+      error: formik.submitCount > 0 ? formik.errors[name] : undefined,
+      onChangeText: text => formik.setFieldValue(name, text),
+    }),
+    submit: () => {
+      if (!formik.isSubmitting) {
+        formik.submitForm();
+      }
+    },
+    isBusy,
+    errorMessage,
+  };
+}
