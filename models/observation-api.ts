@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {createTypedSchema} from './field-schemas';
+import {fieldVersionsSchema} from './field-versions';
 import {DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE, MAX_PHOTO_COUNT} from './limits';
 import {locationCiphertextSchema} from './location';
 import {
@@ -16,6 +17,7 @@ const payloadShape = {
   locEncrypted: locationCiphertextSchema,
   regionCode: regionCodeSchema,
   updatedAt: timestampSchema,
+  fieldVersions: fieldVersionsSchema.optional(),
   photos: z
     .array(z.strictObject(photoReferenceShape))
     .max(MAX_PHOTO_COUNT)

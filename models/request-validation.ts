@@ -23,13 +23,15 @@ function listKeys(value: unknown, depth = 1): string[] {
   );
 }
 
-/** zod's message for an unknown key quotes the key, which can hold a position. */
+/** zod quotes an unknown key, which can hold a position, in the message or the path. */
 function formatIssue(issue: z.core.$ZodIssue): [string, string] {
+  const isKeyIssue =
+    issue.code === 'unrecognized_keys' || issue.code === 'invalid_key';
+  const path =
+    issue.code === 'invalid_key' ? issue.path.slice(0, -1) : issue.path;
   return [
-    issue.path.join('.') || '(root)',
-    issue.code === 'unrecognized_keys'
-      ? 'must not contain unknown keys'
-      : issue.message,
+    path.join('.') || '(root)',
+    isKeyIssue ? 'must not contain unknown keys' : issue.message,
   ];
 }
 

@@ -1,0 +1,116 @@
+import {createTransport} from 'nodemailer';
+import {BackgroundJob} from '../background-job';
+import type {ServerContext} from '../context';
+import {
+  deleteOutboxEntry,
+  findDueOutboxEntry,
+  type OutboxEntry,
+  postponeOutboxEntry,
+} from '../repositories/outbox-repository';
+import {findAccountById} from '../repositories/user-repository';
+import {issueResetCode} from '../services/password-reset-service';
+import {MINUTE_MS, SECOND_MS} from '../time';
+import {MAIL_TEMPLATES} from './mail-templates';
+
+const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
+const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
+
+async function sendMail(
+  context: ServerContext,
+  {userId, kind}: OutboxEntry,
+): Promise<void> {
+  const {database, settings} = context;
+  const account = findAccountById(database, userId);
+  if (!account) {
+    return;
+  }
+  const templates = MAIL_TEMPLATES[account.user.language];
+  const {subject, paragraphs} =
+    kind === 'password_reset'
+      ? templates.createResetMail(await issueResetCode(context, userId))
+      : templates[kind];
+  const transport = createTransport({
+    url: settings.SMTP_URL,
+    dnsTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  await transport.sendMail({
+    from: settings.MAIL_FROM,
+    to: {name: '', address: account.email},
+    subject,
+    text: `${paragraphs.join('\n\n')}\n`,
+    headers: {'Auto-Submitted': 'auto-generated'},
+  });
+}
+
+/** A 5xx reply to RCPT TO means that the mailbox does not exist. */
+function isRecipientRejected(error: unknown): boolean {
+  const {command, responseCode = 0} = error as {
+    command?: string;
+    responseCode?: number;
+  };
+  return command === 'RCPT TO' && responseCode >= 500;
+}
+
+/** Returns false if the entry must be retried. */
+async function attemptDelivery(
+  context: ServerContext,
+  entry: OutboxEntry,
+): Promise<boolean> {
+  const {kind, attemptCount, expiresAtMs} = entry;
+  if (expiresAtMs <= context.getNowMs()) {
+    context.logger.error({kind, attemptCount}, 'Mail expired undelivered');
+    return true;
+  }
+  try {
+    await sendMail(context, entry);
+    return true;
+  } catch (error) {
+    const isPermanent = isRecipientRejected(error);
+    context.logger.warn(
+      {err: error, kind, attemptCount, isPermanent},
+      'Mail delivery failed',
+    );
+    return isPermanent;
+  }
+}
+
+async function deliverDueMail(
+  context: ServerContext,
+  signal: AbortSignal,
+): Promise<void> {
+  const {database, writeQueue} = context;
+  while (!signal.aborted) {
+    const entry = findDueOutboxEntry(database, context.getNowMs());
+    if (!entry) {
+      return;
+    }
+    const isFinished = await attemptDelivery(context, entry);
+    const retryDelayMs = Math.min(
+      FIRST_RETRY_DELAY_MS * 2 ** entry.attemptCount,
+      MAX_RETRY_DELAY_MS,
+    );
+    await writeQueue.commit(() =>
+      isFinished
+        ? deleteOutboxEntry(database, entry.id)
+        : postponeOutboxEntry(
+            database,
+            entry.id,
+            context.getNowMs() + retryDelayMs,
+          ),
+    );
+  }
+}
+
+/** Delivers the outbox at least once. */
+export function createMailJob(context: ServerContext): BackgroundJob {
+  return new BackgroundJob({
+    name: 'mail',
+    intervalMs: SECOND_MS,
+    logger: context.logger,
+    executeTask: signal => deliverDueMail(context, signal),
+  });
+}
