@@ -33,24 +33,13 @@ export function findSpeciesRegion(
   );
 }
 
-interface SpeciesOrderOptions {
-  /** The cell of the observation, or null without a location. */
-  regionCode: string | null;
-  /** Used only when `regionCode` is null. */
-  homeRegion: string | null;
-  language: string;
-  getName(speciesCode: KnownSpeciesCode): string;
-}
-
-/** Orders all species by regional rank, then the unranked ones by name. */
-export function orderSpeciesCodes({
-  regionCode,
-  homeRegion,
-  language,
-  getName,
-}: SpeciesOrderOptions): KnownSpeciesCode[] {
-  const rankedCodes =
-    findSpeciesRegion(regionCode ?? homeRegion)?.speciesRanking ?? [];
+/** Orders all species by rank in `region`, then the unranked ones by localised name. */
+export function orderSpeciesCodes(
+  region: SpeciesRegion | null,
+  language: string,
+  getName: (speciesCode: KnownSpeciesCode) => string,
+): KnownSpeciesCode[] {
+  const rankedCodes = region?.speciesRanking ?? [];
   const collator = new Intl.Collator(language);
   const unrankedCodes = KNOWN_SPECIES_CODES.filter(
     code => !rankedCodes.includes(code),

@@ -17,6 +17,8 @@ export interface Species {
   /** The global IUCN Red List category, as assessed in `iucnYear`. */
   iucnStatus: IucnStatus;
   iucnYear: number;
+  /** The category of the most threatened subpopulation, where the global one understates it. */
+  regionalIucnStatus?: IucnStatus;
   trend: PopulationTrend;
   /** The taxon's id in the World Register of Marine Species. */
   aphiaId: number;
@@ -35,6 +37,7 @@ export const SPECIES_BY_CODE: Readonly<Record<KnownSpeciesCode, Species>> = {
     scientificName: 'Chelonia mydas',
     iucnStatus: 'LC',
     iucnYear: 2025,
+    regionalIucnStatus: 'EN',
     trend: 'increasing',
     aphiaId: 137206,
     costalScutePairs: {min: 4, max: 4},
@@ -105,6 +108,7 @@ export const SPECIES_BY_CODE: Readonly<Record<KnownSpeciesCode, Species>> = {
     scientificName: 'Dermochelys coriacea',
     iucnStatus: 'VU',
     iucnYear: 2013,
+    regionalIucnStatus: 'CR',
     trend: 'decreasing',
     aphiaId: 137209,
     costalScutePairs: null,

@@ -1,0 +1,3 @@
+export function SpeciesListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SpeciesProfileScreen(): null {
+  return null;
+}

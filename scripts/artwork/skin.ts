@@ -1,0 +1,76 @@
+import {insetShape} from './clipping';
+import {
+  measureBounds,
+  scaleShape,
+  translateShape,
+  type Shape,
+} from './geometry';
+import {
+  fillShape,
+  restrictLayers,
+  drawSpeckles,
+  SHADOW_COLOR,
+  type Layer,
+  type RandomSource,
+} from './layers';
+
+const SPOT_COLOR = '#e3ebee';
+
+export interface SkinColors {
+  /** The neck and shoulders. */
+  skin: string;
+  /** The skin between scales. */
+  seam: string;
+  scale: string;
+  scaleCenter: string;
+}
+
+export function drawScales(
+  scales: Shape[],
+  colors: SkinColors,
+  random: RandomSource,
+): Layer[] {
+  const visibleScales = scales.filter(scale => scale.length > 0);
+  const centers = visibleScales.flatMap(scale =>
+    translateShape(
+      scaleShape(
+        insetShape(scale, 0, 6),
+        measureBounds(scale).center,
+        random(0.55, 0.8),
+      ),
+      [random(-1.5, 0.5), random(-1.5, 0.5)],
+    ),
+  );
+  return [
+    fillShape(visibleScales.flat(), colors.scale),
+    ...restrictLayers('full', [fillShape(centers, colors.scaleCenter, 0.55)]),
+  ];
+}
+
+/** The pale mottling of the leatherback's scaleless skin. */
+export function drawMottling(shape: Shape, random: RandomSource): Layer[] {
+  const {width, height} = measureBounds(shape);
+  const area = width * height;
+  return [
+    drawSpeckles(
+      shape,
+      area / 1500,
+      {color: SPOT_COLOR, strokeWidth: 6, opacity: 0.75},
+      random,
+    ),
+    ...restrictLayers('full', [
+      drawSpeckles(
+        shape,
+        area / 600,
+        {color: SPOT_COLOR, strokeWidth: 3.5, opacity: 0.65},
+        random,
+      ),
+      drawSpeckles(
+        shape,
+        area / 230,
+        {color: SPOT_COLOR, strokeWidth: 2, opacity: 0.4},
+        random,
+      ),
+    ]),
+  ];
+}
