@@ -1,0 +1,3 @@
+export function FindNestScreen(): null {
+  return null;
+}

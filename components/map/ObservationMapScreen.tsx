@@ -1,0 +1,3 @@
+export function ObservationMapScreen(): null {
+  return null;
+}

@@ -1,0 +1,84 @@
+export const map = {
+  hemispheres: {N: 'North', E: 'East', S: 'South', W: 'West'},
+  cardinalLetters: {N: 'N', E: 'E', S: 'S', W: 'W'},
+  directions: {
+    N: 'to the north',
+    NE: 'to the north-east',
+    E: 'to the east',
+    SE: 'to the south-east',
+    S: 'to the south',
+    SW: 'to the south-west',
+    W: 'to the west',
+    NW: 'to the north-west',
+  },
+  label: 'Map',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  myPosition: 'My position',
+  locating: 'Looking for your position…',
+  scale: 'Scale: {{distance}}',
+  coastlineCredit: '© OpenStreetMap contributors',
+  tileCredit: 'Map: {{provider}}',
+  detailedMap: {
+    show: 'Show the detailed map',
+    hide: 'Back to the private map',
+    consentTitle: 'Load the detailed map?',
+    consentMessage:
+      'It comes from {{provider}}, who will see the area you look at, and so roughly where a nest is. The coastline map is stored on your phone and tells no one.',
+    offline:
+      'The detailed map needs a connection. Coastlines are shown instead.',
+  },
+  gpsErrors: {
+    permission_denied:
+      'Honulog has no access to your position. Allow precise location in the phone’s settings.',
+    unavailable:
+      'Your position is unavailable. Check that precise location is turned on.',
+    timeout: 'No GPS signal. Move away from trees and buildings.',
+  },
+  picker: {
+    title: 'Place the pin',
+    hint: 'Drag the map or tap the spot.',
+    accuracy: 'Accurate to about {{distance}}',
+    unknownAccuracy: 'Accuracy unknown',
+    zoomRequired: 'Zoom in to place the pin',
+    confirm: 'Use this position',
+  },
+  preview: 'Map with a pin near {{coordinates}}',
+  observations: {
+    count_one: '{{formattedCount}} observation on the map',
+    count_other: '{{formattedCount}} observations on the map',
+    privacy: 'Only you can see these positions.',
+    withoutPin_one:
+      '{{formattedCount}} observation has no pin: its position stays on the phone that logged it.',
+    withoutPin_other:
+      '{{formattedCount}} observations have no pin: their positions stay on the phone that logged them.',
+    cluster: '{{formattedCount}} observations',
+    showAll: 'Show all observations',
+    loading: 'Loading your observations',
+    emptyTitle: 'Nothing on the map yet',
+    emptyMessage:
+      'Observations logged on this phone appear here, for your eyes only.',
+  },
+  findNest: {
+    title: 'Find this nest',
+    dialLabel: 'Dial with north at the top',
+    dialHint: 'North is at the top: the dial does not turn with the phone.',
+    course: 'You are walking {{direction}} (dotted line).',
+    gpsAccuracy: 'Your GPS accuracy',
+    nestAccuracy: 'Nest position accuracy',
+    unknownAccuracy: 'Unknown',
+    arrivedTitle: 'You have arrived',
+    arrivedMessage:
+      'The nest is within about {{distance}}. Watch where you step.',
+    impreciseTitle: 'You are in the area',
+    impreciseGps:
+      'The GPS signal is too weak to lead you closer. Wait a moment under open sky.',
+    impreciseNest:
+      'This nest’s position is too rough to lead you closer. Use its photos and notes.',
+    noPinTitle: 'No position on this phone',
+    noPinMessage:
+      'To protect the nest, only the phone that logged it can show its position. Use that phone to find it.',
+    missingTitle: 'This nest is no longer in your logbook',
+    missingMessage: 'It may have been deleted on another phone.',
+  },
+};
