@@ -9,7 +9,7 @@ export function useForegroundSync(
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {
       if (appState === 'active') {
-        syncStore?.getState().syncNow();
+        syncStore?.getState().resumeSync();
       }
     });
     return () => subscription.remove();

@@ -46,5 +46,7 @@ export const errors = {
     'This could not be stored on your phone. Free some space, then try again.',
   photo_missing:
     'A photo is no longer on this phone. Remove it to finish sending.',
+  too_many_photos:
+    'With those added on your other phone, there are too many photos. Edit the observation and remove some.',
   unexpected_error: 'Something went wrong. Try again.',
 };

@@ -48,5 +48,7 @@ export const errors: typeof english = {
     'No se pudo guardar en tu teléfono. Libera espacio e inténtalo de nuevo.',
   photo_missing:
     'Una foto ya no está en este teléfono. Quítala para terminar el envío.',
+  too_many_photos:
+    'Con las de tu otro teléfono, hay demasiadas fotos. Edita la observación y quita algunas.',
   unexpected_error: 'Algo salió mal. Inténtalo de nuevo.',
 };

@@ -53,5 +53,7 @@ export const errors: typeof english = {
     'L’enregistrement sur le téléphone a échoué. Libérez de l’espace, puis réessayez.',
   photo_missing:
     'Une photo n’est plus sur ce téléphone. Retirez-la pour terminer l’envoi.',
+  too_many_photos:
+    'Avec celles de votre autre téléphone, il y a trop de photos. Modifiez l’observation pour en retirer.',
   unexpected_error: 'Un problème est survenu. Réessayez.',
 };
