@@ -1,0 +1,52 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws no scrollbar gutter, and no focus ring around a text field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+.date-time-input {
+  padding: 12px;
+  border: 1px solid;
+  border-radius: 5px;
+  background: none;
+  font: 22px 'SourceSans3-Regular';
+}
+
+.date-time-input[data-theme='dark'] {
+  color-scheme: dark;
+}
+
+/* The browser's own calendar and selection color cannot be made red. */
+.date-time-input[data-theme='night'] {
+  &::-webkit-calendar-picker-indicator {
+    display: none;
+  }
+
+  &::-webkit-datetime-edit-year-field:focus,
+  &::-webkit-datetime-edit-month-field:focus,
+  &::-webkit-datetime-edit-day-field:focus,
+  &::-webkit-datetime-edit-hour-field:focus,
+  &::-webkit-datetime-edit-minute-field:focus,
+  &::-webkit-datetime-edit-ampm-field:focus {
+    background: none;
+    color: inherit;
+    text-decoration: underline;
+  }
+}

@@ -1,0 +1,44 @@
+import {once} from 'node:events';
+import http from 'node:http';
+import type {AddressInfo} from 'node:net';
+import sirv from 'sirv';
+import {createJsonMiddleware} from '../../dev/preview-middleware';
+import {PREVIEW_ROUTES, type PreviewConfig} from '../../dev/preview-routes';
+import type {DeviceSeed} from '../../dev/seed/seed-types';
+
+/** Serves the built app for one device, and proxies its API requests to `apiUrl`. */
+export async function startPreviewServer(
+  apiUrl: string,
+  config: PreviewConfig,
+  seed: DeviceSeed,
+) {
+  const serveFile = sirv(process.env.BROWSER_APP_DIRECTORY);
+  const serveJson = createJsonMiddleware({
+    [PREVIEW_ROUTES.config]: () => config,
+    [PREVIEW_ROUTES.seed]: () => seed,
+  });
+  const server = http.createServer((request, response) => {
+    const {url = '', method, headers} = request;
+    if (!url.startsWith(`${PREVIEW_ROUTES.api}/`)) {
+      serveJson(request, response, () => serveFile(request, response));
+      return;
+    }
+    const apiRequest = http.request(
+      apiUrl + url.slice(PREVIEW_ROUTES.api.length),
+      {method, headers},
+      apiResponse =>
+        apiResponse.pipe(
+          response.writeHead(
+            apiResponse.statusCode ?? 502,
+            apiResponse.headers,
+          ),
+        ),
+    );
+    request.pipe(apiRequest.on('error', () => response.destroy()));
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}
