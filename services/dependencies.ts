@@ -6,7 +6,7 @@ export type Unsubscribe = () => void;
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all entries in one transaction. */
+  /** Up to 999 entries are one transaction; more are written in order, 999 at a time. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }
@@ -82,7 +82,7 @@ export interface FileSystem {
   removePhotoFile(fileName: string): Promise<void>;
   /** A URI for `Image` and `resizeImage`, valid until the app exits; null if the file is missing. */
   getPhotoUri(fileName: string): Promise<string | null>;
-  /** Appends the file to `formData` as an `image/jpeg` part. */
+  /** Appends the file to `formData` as an `image/jpeg` part; rejects if it is missing. */
   appendPhotoFile(
     formData: FormData,
     fieldName: string,
