@@ -27,7 +27,7 @@ export interface Species {
   prefrontalScalePairs: number | null;
   adultCclCm: NumericRange;
   trackWidthCm: NumericRange;
-  trackPatterns: readonly TrackPattern[];
+  trackPatterns: readonly [TrackPattern, ...TrackPattern[]];
   clutchSize: NumericRange;
   incubationDays: NumericRange;
 }

@@ -1,5 +1,4 @@
 import ClipperLib from 'clipper-lib';
-import {Delaunay} from 'd3-delaunay';
 import type {Point, Polyline, Shape} from './geometry';
 
 const {
@@ -111,12 +110,4 @@ export function splitShape(shape: Shape, seams: Polyline[]): Shape[] {
     0,
     0.6,
   ).map(ring => [ring]);
-}
-
-/** Returns the Voronoi cell of each site, clipped to `shape`, in the order of `sites`. */
-export function tessellateShape(shape: Shape, sites: Point[]): Shape[] {
-  const voronoi = Delaunay.from(sites).voronoi([-1000, -1000, 1000, 2000]);
-  return sites.map((_, index) =>
-    intersectShapes([voronoi.cellPolygon(index) as Polyline], shape),
-  );
 }

@@ -15,7 +15,7 @@ import {
   translateShape,
   type Shape,
 } from './geometry';
-import {buildHeadGeometry} from './head';
+import {buildHeadGeometry} from './head-geometry';
 import {
   fillShape,
   strokePolylines,

@@ -1,9 +1,4 @@
-import {
-  insetShape,
-  offsetShape,
-  tessellateShape,
-  uniteShapes,
-} from './clipping';
+import {insetShape, offsetShape, uniteShapes} from './clipping';
 import {
   addMirrorImages,
   createArc,
@@ -32,6 +27,7 @@ import {
   type RandomSource,
 } from './layers';
 import {drawMottling, drawScales, type SkinColors} from './skin';
+import {tessellateShape} from './tessellation';
 
 /** A row of scales along a flipper, at `chord` from 0 (leading edge) to 1. */
 interface ScaleRow {

@@ -1,4 +1,4 @@
-import {pointsOnPath} from 'points-on-path';
+import {svgPathProperties as SvgPathProperties} from 'svg-path-properties';
 
 /** Artwork coordinates: x from -500 to 500 about the midline, y from 0 to 1000. */
 export type Point = [x: number, y: number];
@@ -35,9 +35,18 @@ export function projectPoint(
   return [x + Math.cos(radians) * distance, y + Math.sin(radians) * distance];
 }
 
-/** Flattens SVG path data to one polyline per subpath. */
+/** Flattens absolute SVG path data to one polyline per subpath. */
 export function parsePath(pathData: string): Polyline[] {
-  return pointsOnPath(pathData, 0.02);
+  return pathData.split(/(?=M)/).map(subpathData =>
+    new SvgPathProperties(subpathData)
+      .getParts()
+      .flatMap((part, index) =>
+        divideInterval(0, part.length, Math.ceil(part.length / 4))
+          .slice(index === 0 ? 0 : 1)
+          .map(part.getPointAtLength),
+      )
+      .map(({x, y}) => [x, y]),
+  );
 }
 
 export function listAdjacentPairs<Item>(

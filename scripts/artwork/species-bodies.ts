@@ -1,6 +1,6 @@
 import type {KnownSpeciesCode} from '../../models/species-codes';
 import type {FlipperPose, FlipperTemplate} from './flippers';
-import type {HeadAnatomy} from './head';
+import type {HeadAnatomy} from './head-geometry';
 import type {SkinColors} from './skin';
 
 interface BodyStyle {
@@ -44,10 +44,10 @@ const FINE_SCALED_FLIPPER: FlipperTemplate = {
   scaleRows: [
     {chord: 0.07, count: 17, endSpan: 0.97},
     {chord: 0.24, count: 13, endSpan: 0.9},
-    {chord: 0.4, count: 24, endSpan: 0.84},
-    {chord: 0.52, count: 24, endSpan: 0.78},
-    {chord: 0.63, count: 22, endSpan: 0.76},
-    {chord: 0.74, count: 22, endSpan: 0.78},
+    {chord: 0.4, count: 17, endSpan: 0.84},
+    {chord: 0.52, count: 16, endSpan: 0.78},
+    {chord: 0.63, count: 16, endSpan: 0.76},
+    {chord: 0.75, count: 16, endSpan: 0.78},
     {chord: 0.92, count: 13, endSpan: 0.93},
   ],
 };

@@ -167,7 +167,7 @@ export const CARAPACE_BY_SPECIES: Record<
     colors: {
       base: '#88866a',
       center: '#a19e7e',
-      marginal: '#c8bb8c',
+      marginal: '#b3ab86',
       seam: '#504e39',
     },
     streaks: [

@@ -5,6 +5,7 @@ export const identification = {
     track: 'A track',
   },
   progress: 'Question {{number}} of {{total}} at most',
+  showSpecies: 'Show likely species',
   notSure: 'Not sure',
   restart: 'Start again',
   questions: {

@@ -45,7 +45,6 @@ export const species = {
     CR: 'Critically Endangered',
     DD: 'Data Deficient',
   },
-  assessment: 'IUCN {{year}}',
   regionalStatus: '{{status}} in some regions',
   trends: {
     increasing: 'Increasing',
@@ -57,7 +56,7 @@ export const species = {
     identification: 'How to recognise it',
     comparison: 'Look-alikes',
     conservation: 'Conservation',
-    status: 'Status worldwide',
+    status: 'Worldwide (IUCN {{year}})',
     trend: 'Population trend',
     habitats: 'Habitats',
     diet: 'Diet',

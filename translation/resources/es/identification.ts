@@ -7,6 +7,7 @@ export const identification: typeof english = {
     track: 'Un rastro',
   },
   progress: 'Pregunta {{number}} de {{total}} como máximo',
+  showSpecies: 'Ver especies probables',
   notSure: 'No lo sé',
   restart: 'Reiniciar',
   questions: {

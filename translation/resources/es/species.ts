@@ -47,7 +47,6 @@ export const species: typeof english = {
     CR: 'En peligro crítico',
     DD: 'Datos insuficientes',
   },
-  assessment: 'UICN {{year}}',
   regionalStatus: '{{status}} en algunas regiones',
   trends: {
     increasing: 'En aumento',
@@ -59,7 +58,7 @@ export const species: typeof english = {
     identification: 'Cómo reconocerla',
     comparison: 'Especies parecidas',
     conservation: 'Conservación',
-    status: 'Estado mundial',
+    status: 'Mundial (UICN {{year}})',
     trend: 'Tendencia de la población',
     habitats: 'Hábitats',
     diet: 'Alimentación',

@@ -7,6 +7,7 @@ export const identification: typeof english = {
     track: 'Une trace',
   },
   progress: 'Question {{number}} sur {{total}} au plus',
+  showSpecies: 'Voir les espèces probables',
   notSure: 'Je ne sais pas',
   restart: 'Recommencer',
   questions: {

@@ -47,7 +47,6 @@ export const species: typeof english = {
     CR: 'En danger critique',
     DD: 'Données insuffisantes',
   },
-  assessment: 'UICN {{year}}',
   regionalStatus: '{{status}} dans certaines régions',
   trends: {
     increasing: 'En hausse',
@@ -59,7 +58,7 @@ export const species: typeof english = {
     identification: 'Comment la reconnaître',
     comparison: 'Confusions possibles',
     conservation: 'Conservation',
-    status: 'Statut mondial',
+    status: 'Monde (UICN {{year}})',
     trend: 'Tendance de la population',
     habitats: 'Habitats',
     diet: 'Alimentation',

@@ -1,0 +1,41 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactElement, ReactNode} from 'react';
+import styled from 'styled-components/native';
+import {bottomDivider, FlexColumn} from '../../stylesheets/layout';
+import {RowTitle} from '../../stylesheets/typography';
+import {Icon} from '../generic/Icon';
+import {Touchable} from '../generic/Touchable';
+
+interface IllustratedRowProps {
+  illustration: ReactNode;
+  title: string;
+  /** The lines under the title. */
+  children: ReactNode;
+  onPress(): void;
+}
+
+const Container = styled(Touchable)`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding: 10px 0px;
+  ${bottomDivider}
+`;
+
+export function IllustratedRow({
+  illustration,
+  title,
+  children,
+  onPress,
+}: IllustratedRowProps): ReactElement {
+  return (
+    <Container onPress={onPress}>
+      {illustration}
+      <FlexColumn $gap={3}>
+        <RowTitle>{title}</RowTitle>
+        {children}
+      </FlexColumn>
+      <Icon icon={ChevronRight} color="outline" size={20} />
+    </Container>
+  );
+}
