@@ -1,0 +1,3 @@
+export function ObservationDetailScreen(): null {
+  return null;
+}

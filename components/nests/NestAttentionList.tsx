@@ -1,0 +1,3 @@
+export function NestAttentionList(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ObservationListScreen(): null {
+  return null;
+}

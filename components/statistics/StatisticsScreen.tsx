@@ -1,0 +1,3 @@
+export function StatisticsScreen(): null {
+  return null;
+}

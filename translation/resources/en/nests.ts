@@ -1,0 +1,40 @@
+export const nests = {
+  nameWithMarker: 'Nest {{markerCode}}',
+  nameWithDate: 'Nest of {{date}}',
+  attentionTitle: 'Nests to watch',
+  showAll: 'Show all {{formattedCount}} nests',
+  stages: {
+    incubating: 'Incubating',
+    due: 'Due',
+    overdue: 'Overdue',
+    emerged: 'Hatched',
+    ready_to_excavate: 'Ready to excavate',
+    finished: 'Excavated',
+    lost: 'Lost',
+  },
+  schedule: {
+    window: 'Hatch window: {{startDate}} to {{endDate}}',
+    openWindow: 'Lay date unknown: could hatch any day until {{endDate}}',
+    closedWindow: 'No emergence logged; the hatch window closed on {{endDate}}',
+    emerged: 'First emergence on {{date}}',
+  },
+  advice: {
+    wait: 'Do not excavate before {{date}}.',
+    scientistOnly: 'Leave the digging to a validated scientist.',
+    lost: 'The eggs were taken, so no hatching is expected.',
+  },
+  day: 'Day {{dayNumber}}',
+  find: 'Find this nest',
+  timeline: 'Timeline',
+  laid: 'Eggs laid',
+  logged: 'Nest logged',
+  followUp: {
+    emergence: 'Log an emergence',
+    predator: 'Log a predator',
+    excavation: 'Log the excavation',
+  },
+  nestedTrack: {
+    message: 'This turtle nested. Log the nest to follow it until it hatches.',
+    action: 'Log the nest',
+  },
+};

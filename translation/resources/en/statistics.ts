@@ -1,0 +1,35 @@
+export const statistics = {
+  title: 'Statistics',
+  emptyMessage:
+    'Your totals and charts appear here once you log an observation.',
+  sections: {
+    turtles: 'Turtles',
+    nesting: 'Nesting',
+  },
+  labels: {
+    observations: 'Observations',
+    fieldDays: 'Days in the field',
+    firstDate: 'First observation',
+    species: 'Species identified',
+    sightings: 'Turtle sightings',
+    taggedTurtles: 'Different tagged turtles',
+    injured: 'Sightings with injuries',
+    longestShell: 'Longest shell',
+    tracks: 'Tracks',
+    falseCrawls: 'False crawls',
+    nests: 'Nests',
+    excavatedNests: 'Nests excavated',
+    hatchlings: 'Hatchlings to sea',
+    hatchingSuccess: 'Mean hatching success',
+    emergenceSuccess: 'Mean emergence success',
+  },
+  nestCount_one: 'from {{count}} nest',
+  nestCount_other: 'from {{count}} nests',
+  charts: {
+    month: 'By month',
+    year: 'By year',
+    species: 'By species',
+    type: 'By type',
+    predators: 'Predators',
+  },
+};

@@ -1,0 +1,45 @@
+import type {nests as english} from '../en/nests';
+
+export const nests: typeof english = {
+  nameWithMarker: 'Nido {{markerCode}}',
+  nameWithDate: 'Nido del {{date}}',
+  attentionTitle: 'Nidos por vigilar',
+  showAll: 'Ver los {{formattedCount}} nidos',
+  stages: {
+    incubating: 'Incubando',
+    due: 'Por eclosionar',
+    overdue: 'Con retraso',
+    emerged: 'Eclosionado',
+    ready_to_excavate: 'Listo para excavar',
+    finished: 'Excavado',
+    lost: 'Perdido',
+  },
+  schedule: {
+    window: 'Eclosión prevista del {{startDate}} al {{endDate}}',
+    openWindow:
+      'Fecha de puesta desconocida: puede eclosionar hasta el {{endDate}}',
+    closedWindow:
+      'Sin emergencia registrada; la eclosión se esperaba hasta el {{endDate}}',
+    emerged: 'Primera emergencia el {{date}}',
+  },
+  advice: {
+    wait: 'No excavar antes del {{date}}.',
+    scientistOnly: 'Deja la excavación a un científico validado.',
+    lost: 'Se llevaron los huevos, así que no se espera eclosión.',
+  },
+  day: 'Día {{dayNumber}}',
+  find: 'Encontrar este nido',
+  timeline: 'Cronología',
+  laid: 'Puesta',
+  logged: 'Nido registrado',
+  followUp: {
+    emergence: 'Registrar una emergencia',
+    predator: 'Registrar un depredador',
+    excavation: 'Registrar la excavación',
+  },
+  nestedTrack: {
+    message:
+      'Esta tortuga anidó. Registra el nido para seguirlo hasta la eclosión.',
+    action: 'Registrar el nido',
+  },
+};

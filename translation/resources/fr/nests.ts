@@ -1,0 +1,45 @@
+import type {nests as english} from '../en/nests';
+
+export const nests: typeof english = {
+  nameWithMarker: 'Nid {{markerCode}}',
+  nameWithDate: 'Nid du {{date}}',
+  attentionTitle: 'Nids à surveiller',
+  showAll: 'Voir les {{formattedCount}} nids',
+  stages: {
+    incubating: 'En incubation',
+    due: 'Éclosion attendue',
+    overdue: 'En retard',
+    emerged: 'Éclos',
+    ready_to_excavate: 'Prêt à excaver',
+    finished: 'Excavé',
+    lost: 'Perdu',
+  },
+  schedule: {
+    window: 'Éclosion prévue du {{startDate}} au {{endDate}}',
+    openWindow:
+      'Date de ponte inconnue : éclosion possible jusqu’au {{endDate}}',
+    closedWindow:
+      'Aucune émergence notée ; l’éclosion était prévue jusqu’au {{endDate}}',
+    emerged: 'Première émergence le {{date}}',
+  },
+  advice: {
+    wait: 'Ne pas excaver avant le {{date}}.',
+    scientistOnly: 'Laissez l’excavation à un scientifique validé.',
+    lost: 'Les œufs ont été pris : aucune éclosion n’est attendue.',
+  },
+  day: 'Jour {{dayNumber}}',
+  find: 'Retrouver ce nid',
+  timeline: 'Chronologie',
+  laid: 'Ponte',
+  logged: 'Nid signalé',
+  followUp: {
+    emergence: 'Noter une émergence',
+    predator: 'Noter un prédateur',
+    excavation: 'Noter l’excavation',
+  },
+  nestedTrack: {
+    message:
+      'Cette tortue a pondu. Notez le nid pour le suivre jusqu’à l’éclosion.',
+    action: 'Noter le nid',
+  },
+};

@@ -1,0 +1,37 @@
+import type {statistics as english} from '../en/statistics';
+
+export const statistics: typeof english = {
+  title: 'Statistiques',
+  emptyMessage:
+    'Vos totaux et graphiques apparaîtront ici dès votre première observation.',
+  sections: {
+    turtles: 'Tortues',
+    nesting: 'Ponte',
+  },
+  labels: {
+    observations: 'Observations',
+    fieldDays: 'Jours de terrain',
+    firstDate: 'Première observation',
+    species: 'Espèces identifiées',
+    sightings: 'Tortues observées',
+    taggedTurtles: 'Tortues baguées distinctes',
+    injured: 'Observations avec blessure',
+    longestShell: 'Plus longue carapace',
+    tracks: 'Traces',
+    falseCrawls: 'Montées sans ponte',
+    nests: 'Nids',
+    excavatedNests: 'Nids excavés',
+    hatchlings: 'Nouveau-nés à la mer',
+    hatchingSuccess: 'Succès d’éclosion moyen',
+    emergenceSuccess: 'Succès d’émergence moyen',
+  },
+  nestCount_one: 'sur {{count}} nid',
+  nestCount_other: 'sur {{count}} nids',
+  charts: {
+    month: 'Par mois',
+    year: 'Par année',
+    species: 'Par espèce',
+    type: 'Par type',
+    predators: 'Prédateurs',
+  },
+};
