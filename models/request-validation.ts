@@ -7,6 +7,10 @@ const MAX_REPORTED_FIELD_COUNT = 30;
 const COORDINATE_KEY_PATTERN =
   /latitude|longitude|^(?:lat|lon|lng|long|lat_?(?:lon|lng|long)|coords?|coordinates?|loc|location|position|gps|geo|geometry)$/i;
 
+export function isCoordinateKey(key: string): boolean {
+  return COORDINATE_KEY_PATTERN.test(key);
+}
+
 /** Lists the keys of a JSON value at every depth, up to `MAX_JSON_DEPTH`. */
 function listKeys(value: unknown, depth = 1): string[] {
   if (typeof value !== 'object' || value === null) {
@@ -48,7 +52,7 @@ export function parseRequestInput<Output>(
     return result.data;
   }
   // Every request schema is strict, so valid input has no such key.
-  if (listKeys(input).some(key => COORDINATE_KEY_PATTERN.test(key))) {
+  if (listKeys(input).some(isCoordinateKey)) {
     throw new ApiError(
       'plaintext_coordinates',
       'The request has a coordinate key; send locEncrypted and regionCode only',

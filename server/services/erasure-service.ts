@@ -82,12 +82,15 @@ export async function completeInterruptedErasures(
     await purgeOwner(context, ownerId);
   }
   walTruncator.truncateWal();
+  let orphanFileCount = 0;
   for await (const remoteKey of photoStore.listRemoteKeys()) {
     if (signal.aborted) {
       return;
     }
     if (!findPhotoOwnerId(database, remoteKey)) {
       await photoStore.removePhoto(remoteKey);
+      orphanFileCount++;
     }
   }
+  context.logger.info({orphanFileCount}, 'Erasure check completed');
 }

@@ -86,6 +86,11 @@ export class ApiClient {
     return {status, payload, photoId: photo.id};
   }
 
+  async uploadNewPhoto(content: Uint8Array) {
+    const {payload, photoId} = await this.createObservation();
+    return this.uploadPhoto(payload.id, photoId, content);
+  }
+
   async createObservationWithPhoto(notes = '') {
     const {payload, photoId} = await this.createObservation(notes);
     const {body} = await this.uploadPhoto(
