@@ -14,6 +14,7 @@ import {createLocationProvider} from './stand-ins/location-provider';
 import {createNetworkMonitor} from './stand-ins/network-monitor';
 import {createPhotoPicker} from './stand-ins/photo-picker';
 import {createKeyValueStorage, createTokenStorage} from './stand-ins/storage';
+import {tileStore} from './stand-ins/tile-store';
 
 interface BrowserDevice {
   config: PreviewConfig;
@@ -59,6 +60,7 @@ export function createBrowserDependencies({
       apiUrl: window.location.origin + PREVIEW_ROUTES.api,
       appVersion: version,
     },
+    tileStore,
     MapComponent: BrowserMap,
     DateTimePickerComponent: BrowserDateTimePicker,
   };

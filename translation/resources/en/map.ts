@@ -11,7 +11,6 @@ export const map = {
     W: 'to the west',
     NW: 'to the north-west',
   },
-  label: 'Map',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   myPosition: 'My position',
@@ -25,6 +24,8 @@ export const map = {
     consentTitle: 'Load the detailed map?',
     consentMessage:
       'It comes from {{provider}}, who will see the area you look at, and so roughly where a nest is. The coastline map is stored on your phone and tells no one.',
+    confirm: 'Load the map',
+    cachedOnly: 'Offline: only the areas you have already viewed are shown.',
     offline:
       'The detailed map needs a connection. Coastlines are shown instead.',
   },

@@ -13,7 +13,6 @@ export const map: typeof english = {
     W: 'hacia el oeste',
     NW: 'hacia el noroeste',
   },
-  label: 'Mapa',
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
   myPosition: 'Mi posición',
@@ -27,6 +26,8 @@ export const map: typeof english = {
     consentTitle: '¿Cargar el mapa detallado?',
     consentMessage:
       'Lo proporciona {{provider}}, que verá la zona que miras y, por tanto, más o menos dónde hay un nido. El mapa de costas está guardado en tu teléfono y no revela nada.',
+    confirm: 'Cargar el mapa',
+    cachedOnly: 'Sin conexión: solo se muestran las zonas que ya has visto.',
     offline:
       'El mapa detallado necesita conexión. En su lugar se muestran las costas.',
   },

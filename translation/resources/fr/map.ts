@@ -13,7 +13,6 @@ export const map: typeof english = {
     W: 'vers l’ouest',
     NW: 'vers le nord-ouest',
   },
-  label: 'Carte',
   zoomIn: 'Zoomer',
   zoomOut: 'Dézoomer',
   myPosition: 'Ma position',
@@ -27,6 +26,8 @@ export const map: typeof english = {
     consentTitle: 'Charger la carte détaillée ?',
     consentMessage:
       'Elle est fournie par {{provider}}, qui verra la zone que vous regardez, et donc à peu près où se trouve un nid. La carte des côtes est stockée sur votre téléphone et ne révèle rien.',
+    confirm: 'Charger la carte',
+    cachedOnly: 'Hors ligne : seules les zones déjà consultées sont affichées.',
     offline:
       'La carte détaillée nécessite une connexion. Les côtes sont affichées à la place.',
   },

@@ -1,0 +1,100 @@
+import {useEffect, useState} from 'react';
+import {Platform} from 'react-native';
+import {useTheme} from 'styled-components/native';
+import type {MapCamera} from '../../models/map-camera';
+import {getCoastlineResolutionM} from '../../models/map-pin';
+import {
+  findTileResolutionM,
+  pruneTileCache,
+} from '../../services/tile-cache-service';
+import {useDependencies, useSyncStatus} from '../app-context';
+
+/** The map view does not report when a tile has loaded, so its cache is polled. */
+const TILE_POLL_INTERVAL_MS = 400;
+
+export interface MapSource {
+  kind: 'coastline' | 'tiles' | 'platform';
+  /** Who serves the detailed map; null when it cannot be offered. */
+  providerName: string | null;
+  isDetailRequested: boolean;
+  setIsDetailRequested(isRequested: boolean): void;
+}
+
+function getProviderName(tileUrl: string | null): string {
+  if (tileUrl === null) {
+    return Platform.OS === 'ios' ? 'Apple' : 'Google';
+  }
+  return tileUrl.replace(/^\w+:\/\/(?:[^/]*@)?|[:/?].*$/g, '');
+}
+
+/** Decides which map is shown. A request for the detailed map lasts until the map closes. */
+export function useMapSource(): MapSource {
+  const {config, tileStore} = useDependencies();
+  const theme = useTheme();
+  const isOnline = useSyncStatus(state => state.isOnline);
+  const [isRequested, setIsDetailRequested] = useState(false);
+  // Third-party imagery cannot be drawn red on black.
+  const isOffered = config.isMapViewAvailable && theme.name !== 'night';
+  const isDetailRequested = isOffered && isRequested;
+
+  let kind: MapSource['kind'] = 'coastline';
+  if (isDetailRequested && config.mapTileUrl !== null) {
+    kind = 'tiles';
+  } else if (isDetailRequested && isOnline) {
+    kind = 'platform';
+  }
+
+  useEffect(() => {
+    if (kind !== 'tiles') {
+      return;
+    }
+    const pruneCache = (): void => {
+      // A failure is harmless: pruning runs again whenever the tiles are shown or hidden.
+      pruneTileCache(tileStore).catch(() => {});
+    };
+    pruneCache();
+    return pruneCache;
+  }, [kind, tileStore]);
+
+  return {
+    kind,
+    providerName: isOffered ? getProviderName(config.mapTileUrl) : null,
+    isDetailRequested,
+    setIsDetailRequested,
+  };
+}
+
+/** The resolution of the data that is shown at the view's centre. */
+export function useDataResolutionM(
+  {kind}: MapSource,
+  camera: MapCamera,
+): number {
+  const {clock, tileStore} = useDependencies();
+  const [tileResolutionM, setTileResolutionM] = useState<number | null>(null);
+
+  useEffect(() => {
+    if (kind !== 'tiles') {
+      setTileResolutionM(null);
+      return;
+    }
+    let isCurrent = true;
+    const pollCache = async (): Promise<void> => {
+      const resolutionM = await findTileResolutionM(tileStore, camera).catch(
+        () => null,
+      );
+      if (isCurrent) {
+        setTileResolutionM(resolutionM);
+        cancelTimer = clock.startTimer(pollCache, TILE_POLL_INTERVAL_MS);
+      }
+    };
+    let cancelTimer = clock.startTimer(pollCache, TILE_POLL_INTERVAL_MS / 4);
+    return () => {
+      isCurrent = false;
+      cancelTimer();
+    };
+  }, [kind, camera, clock, tileStore]);
+
+  return kind === 'platform'
+    ? 0
+    : (tileResolutionM ?? getCoastlineResolutionM(camera));
+}
