@@ -1,5 +1,6 @@
 import type {AxiosAdapter} from 'axios';
 import type {Coordinates} from '../models/location';
+import type {TileStore} from './tile-cache-service';
 
 export type Unsubscribe = () => void;
 
@@ -151,6 +152,7 @@ export interface ServiceDependencies {
   photoPicker: PhotoPicker;
   imageResizer: ImageResizer;
   fileSystem: FileSystem;
+  tileStore: TileStore;
   crypto: CryptoProvider;
   localeProvider: LocaleProvider;
   clock: Clock;
