@@ -1,11 +1,8 @@
 import {z} from 'zod';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {type Language, LANGUAGES} from '../models/language';
+import {LANGUAGES, selectLanguage} from '../models/language';
 import {regionCodeSchema} from '../models/region';
-import type {
-  LocaleProvider,
-  ServiceDependencies,
-} from '../services/dependencies';
+import type {ServiceDependencies} from '../services/dependencies';
 import {
   readDocuments,
   writeDocuments,
@@ -22,13 +19,6 @@ const settingsSchema: z.ZodType<Settings> = z.object({
   isNightMode: z.boolean(),
 });
 
-function selectDeviceLanguage(localeProvider: LocaleProvider): Language {
-  const [language = 'en'] = localeProvider
-    .getLanguageCodes()
-    .flatMap(code => LANGUAGES.filter(supported => supported === code));
-  return language;
-}
-
 export async function createSettingsStore({
   keyValueStorage,
   localeProvider,
@@ -41,7 +31,7 @@ export async function createSettingsStore({
   const enqueueTask = createTaskQueue();
 
   return createStore<SettingsState>((setState, getState) => ({
-    language: selectDeviceLanguage(localeProvider),
+    language: selectLanguage(localeProvider.getLanguageCodes()),
     homeRegion: null,
     hasCompletedOnboarding: false,
     isNightMode: false,

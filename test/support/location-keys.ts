@@ -1,4 +1,9 @@
-import {generateKeyPairSync, privateDecrypt} from 'node:crypto';
+import {
+  createPrivateKey,
+  generateKeyPairSync,
+  type KeyObject,
+  privateDecrypt,
+} from 'node:crypto';
 import {
   type LocationPlaintext,
   locationPlaintextSchema,
@@ -24,6 +29,7 @@ export interface LocationKeys {
 }
 
 let cachedKeys: LocationKeys | undefined;
+let cachedPrivateKey: KeyObject | undefined;
 
 /** Generates one key pair per process, on the first call. */
 export function getLocationKeys(): LocationKeys {
@@ -40,8 +46,9 @@ export function getLocationKeys(): LocationKeys {
 
 /** Decrypts a ciphertext made with the public key of `getLocationKeys`. */
 export function decryptLocation(locEncrypted: string): LocationPlaintext {
+  cachedPrivateKey ??= createPrivateKey(getLocationKeys().privateKeyPem);
   const plaintext = privateDecrypt(
-    {key: getLocationKeys().privateKeyPem, oaepHash: 'sha256'},
+    {key: cachedPrivateKey, oaepHash: 'sha256'},
     Buffer.from(locEncrypted, 'base64'),
   );
   return locationPlaintextSchema.parse(JSON.parse(plaintext.toString()));
