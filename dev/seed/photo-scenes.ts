@@ -1,5 +1,5 @@
-export const SCENE_WIDTH_PX = 960;
-export const SCENE_HEIGHT_PX = 720;
+const SCENE_WIDTH_PX = 960;
+const SCENE_HEIGHT_PX = 720;
 
 /** A deterministic pseudo-random number from 0 to 1. */
 function computeNoise(index: number, salt: number): number {

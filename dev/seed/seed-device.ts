@@ -1,3 +1,4 @@
+import {getErrorCode} from '../../models/app-error';
 import type {PhotoReference} from '../../models/observation';
 import type {ServiceDependencies} from '../../services/dependencies';
 import {
@@ -6,35 +7,25 @@ import {
 } from '../../services/photo-file-service';
 import {createAppStores} from '../../stores/create-app-stores';
 import type {DeviceControlsStore} from '../device-controls';
-import {
-  drawScene,
-  type PhotoScene,
-  SCENE_HEIGHT_PX,
-  SCENE_WIDTH_PX,
-} from './photo-scenes';
+import {encodeJpeg} from '../stand-ins/image-resizer';
+import {drawScene, type PhotoScene} from './photo-scenes';
 import type {DeviceSeed} from './seed-types';
-
-async function rasterizeScene(scene: PhotoScene): Promise<Blob> {
-  const image = new Image();
-  image.src = `data:image/svg+xml,${encodeURIComponent(drawScene(scene))}`;
-  await image.decode();
-  const canvas = new OffscreenCanvas(image.width, image.height);
-  canvas.getContext('2d')?.drawImage(image, 0, 0);
-  return canvas.convertToBlob({type: 'image/jpeg'});
-}
 
 async function createPhoto(
   dependencies: ServiceDependencies,
   scene: PhotoScene,
 ): Promise<PhotoReference> {
   const id = dependencies.crypto.randomUUID();
-  const jpeg = await rasterizeScene(scene);
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(drawScene(scene))}`;
+  await image.decode();
+  const jpeg = await encodeJpeg(image);
   await dependencies.fileSystem.writePhotoFile(
     getPhotoFileName(id, 'full'),
     new Uint8Array(await jpeg.arrayBuffer()),
   );
   await createThumbnail(dependencies, id);
-  return {id, width: SCENE_WIDTH_PX, height: SCENE_HEIGHT_PX};
+  return {id, width: image.width, height: image.height};
 }
 
 /**
@@ -56,7 +47,15 @@ export async function seedDevice(
     for (const session of seed.sessions) {
       controls.setState({networkMode: 'online'});
       if (session.credentials) {
-        await signIn(session.credentials);
+        try {
+          await signIn(session.credentials);
+        } catch (error) {
+          // A developer can delete a test login or change its password.
+          if (getErrorCode(error) === 'invalid_credentials') {
+            continue;
+          }
+          throw error;
+        }
         await syncNow();
       }
       controls.setState({networkMode: 'offline'});
