@@ -8,6 +8,7 @@ import {
   createDeviceControlsStore,
   DEFAULT_DEVICE_CONTROLS,
 } from './device-controls';
+import {createBrowserFakeAdapter} from './fake-api/browser-adapter';
 import {
   fetchPreviewJson,
   PREVIEW_ROUTES,
@@ -25,7 +26,10 @@ async function startApp(container: Element): Promise<void> {
   const device = {
     config: await fetchPreviewJson<PreviewConfig>(PREVIEW_ROUTES.config),
     database: openDeviceDatabase(backend),
-    backendAdapter: axios.getAdapter('xhr'),
+    backendAdapter:
+      backend === 'fake'
+        ? await createBrowserFakeAdapter()
+        : axios.getAdapter('xhr'),
   };
 
   if (!(await get(IS_SEEDED_KEY, device.database.metadata))) {
@@ -43,4 +47,8 @@ async function startApp(container: Element): Promise<void> {
   );
 }
 
-startApp(document.getElementById('root') ?? document.body);
+const rootElement = document.getElementById('root') ?? document.body;
+startApp(rootElement).catch(error => {
+  rootElement.textContent = `The preview failed to start: ${error}`;
+  reportError(error);
+});

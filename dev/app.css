@@ -11,6 +11,12 @@ body,
   flex-direction: column;
 }
 
+.startup-status {
+  margin: auto;
+  color: gray;
+  font-family: 'SourceSans3-Regular';
+}
+
 /* A phone draws no scrollbar gutter, and no focus ring around a text field. */
 * {
   scrollbar-width: none;

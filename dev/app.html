@@ -9,7 +9,9 @@
     <link rel="stylesheet" href="./app.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p class="startup-status">Preparing the simulated phone…</p>
+    </div>
     <script type="module" src="./app-entry.tsx"></script>
   </body>
 </html>

@@ -2,10 +2,14 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Honulog preview</title>
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./fonts.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>
-    <iframe title="Honulog" src="./app.html" width="390" height="844"></iframe>
+    <div id="root"></div>
+    <script type="module" src="./panel-entry.tsx"></script>
   </body>
 </html>
