@@ -22,7 +22,7 @@ export interface ObservationPoint extends Point {
 export type Cluster = [ObservationPoint, ...ObservationPoint[]];
 
 /** In dp. Larger than a touch target, so markers never overlap. */
-export const CLUSTER_SPACING = 50;
+const CLUSTER_SPACING = 50;
 
 /** A pinch recomputes the clusters only at multiples of this. */
 const CLUSTER_ZOOM_STEP = 0.5;
