@@ -29,7 +29,7 @@ export const TARGET_POSITIONS: Record<KnownSpeciesCode, PositionByMark> = {
   Ei: {
     head: [52, 7.4],
     back: [63, 61],
-    outline: [30.5, 72],
+    outline: [31.5, 71.5],
     flippers: [13.6, 27.4],
   },
   Lo: {
@@ -47,7 +47,7 @@ export const TARGET_POSITIONS: Record<KnownSpeciesCode, PositionByMark> = {
   Dc: {
     head: [52, 11.6],
     back: [63.4, 64],
-    outline: [46, 90],
+    outline: [34, 68],
     flippers: [13, 28],
   },
   Nd: {

@@ -2,8 +2,10 @@ import {buildCarapaceGeometry} from './carapace-geometry';
 import {
   expandStrokes,
   insetShape,
+  intersectShapes,
   offsetShape,
   subtractShape,
+  uniteShapes,
 } from './clipping';
 import {
   createEllipse,
@@ -11,11 +13,13 @@ import {
   mapPoints,
   measureBounds,
   parsePath,
+  projectPoint,
   scaleShape,
   translateShape,
+  type Polyline,
   type Shape,
 } from './geometry';
-import {buildHeadGeometry} from './head-geometry';
+import {buildHeadGeometry, parseHeadPath} from './head-geometry';
 import {
   fillShape,
   strokePolylines,
@@ -32,6 +36,8 @@ import {
 import {drawTurtle} from './turtle';
 
 const TINT_OPACITY = 0.2;
+/** The direction from a scute that is too small for its digit to that digit. */
+const CALLOUT_RADIANS = -0.45;
 /** Centre lines of the digits 1 to 7, 50 units high and centred on the origin. */
 const DIGIT_PATHS = [
   'M-10 -16L3 -25V25',
@@ -100,45 +106,70 @@ export function drawCostalDiagram(
     ...marginals,
     ...costals.filter(scute => !rightCostals.includes(scute)),
   ];
-  const digits = rightCostals.flatMap((scute, index) => {
-    const isLarge = offsetShape(scute, -40).length > 0;
-    const {center} = measureBounds(offsetShape(scute, isLarge ? -40 : -24));
-    return translateShape(
-      scaleShape(
-        parsePath(DIGIT_PATHS[index] ?? ''),
-        [0, 0],
-        isLarge ? 1 : 0.72,
-      ),
-      center,
+  const innerDigits: Polyline[] = [];
+  const calloutStrokes: Polyline[] = [];
+  rightCostals.forEach((scute, index) => {
+    const digit = parsePath(DIGIT_PATHS[index] ?? '');
+    const innerRadius = [38, 32, 27].find(
+      radius => offsetShape(scute, -radius).length > 0,
     );
+    if (innerRadius) {
+      const {center} = measureBounds(offsetShape(scute, -innerRadius));
+      innerDigits.push(
+        ...translateShape(scaleShape(digit, [0, 0], innerRadius / 38), center),
+      );
+    } else {
+      const {center} = measureBounds(scute);
+      calloutStrokes.push(
+        [center, projectPoint(center, CALLOUT_RADIANS, 72)],
+        ...translateShape(digit, projectPoint(center, CALLOUT_RADIANS, 100)),
+      );
+    }
   });
-  return fitLayers(outline, [
-    fillShape(separateScutes(otherScutes), THEME_COLOR, TINT_OPACITY * 1.5),
-    fillShape(
-      subtractShape(separateScutes(rightCostals), expandStrokes(digits, 8)),
-      THEME_COLOR,
-    ),
-  ]);
+  return fitLayers(
+    [...outline, ...calloutStrokes],
+    [
+      fillShape(separateScutes(otherScutes), THEME_COLOR, TINT_OPACITY * 1.5),
+      fillShape(
+        subtractShape(
+          separateScutes(rightCostals),
+          expandStrokes(innerDigits, 8),
+        ),
+        THEME_COLOR,
+      ),
+      fillShape(expandStrokes(calloutStrokes, 8), THEME_COLOR),
+    ],
+  );
 }
 
 /** Highlights the prefrontal scales. */
 export function drawPrefrontalDiagram(pairCount: number): Layer[] {
-  const {skull, beak, scales, prefrontals, eyes, nostrils} = buildHeadGeometry(
-    BODY_BY_SPECIES.Nd.head,
+  const {head} = BODY_BY_SPECIES.Ei;
+  const {skull, neck, scales, prefrontals, eyes, nostrils} = buildHeadGeometry(
+    {...head, outlinePath: BODY_BY_SPECIES.Cm.head.outlinePath},
     pairCount,
   );
+  const outline = uniteShapes([
+    skull,
+    intersectShapes(neck, parseHeadPath(head, 'M-200 0H200V120H-200')),
+  ]);
+  const enlargedEyes = offsetShape(eyes, 2);
   const separateScales = (shapes: Shape[]): Shape =>
     shapes.flatMap(scale =>
-      insetShape(subtractShape(scale, offsetShape(eyes, 1.5)), 0.7, 1.5),
+      insetShape(subtractShape(scale, offsetShape(enlargedEyes, 1.5)), 1, 1.5),
     );
-  return fitLayers(skull, [
+  return fitLayers(outline, [
     fillShape(
-      separateScales([...scales, beak]),
+      [...separateScales(scales), ...subtractShape(outline, skull)],
       THEME_COLOR,
-      TINT_OPACITY * 1.5,
+      TINT_OPACITY,
     ),
-    fillShape([...eyes, ...nostrils], THEME_COLOR, 0.7),
-    fillShape(separateScales(prefrontals), THEME_COLOR),
+    strokeShape(uniteShapes([outline, enlargedEyes]), THEME_COLOR, 12),
+    strokeShape(enlargedEyes, THEME_COLOR, 10),
+    fillShape(
+      [...offsetShape(eyes, -1), ...nostrils, ...separateScales(prefrontals)],
+      THEME_COLOR,
+    ),
   ]);
 }
 

@@ -1,39 +1,38 @@
 import type {TrackPattern} from '../../models/species';
+import {insetShape} from './clipping';
 import {
-  createArc,
-  divideInterval,
   mirrorPolyline,
+  parsePath,
   translateShape,
-  type Point,
   type Shape,
 } from './geometry';
-import {fillShape, strokePolylines, THEME_COLOR, type Layer} from './layers';
+import {fillShape, THEME_COLOR, type Layer} from './layers';
 
-const STRIDE_LENGTH = 220;
+const STRIDE_LENGTH = 256;
+const SAND_PATH = 'M-470 10H470V990H-470';
+const PLASTRON_DRAG_PATH = 'M-70 10H70V990H-70';
+const FRONT_FLIPPER_MARK_PATH =
+  'M130 470C130 410 200 396 270 424C340 452 396 500 420 560C350 520 280 510 200 520C156 524 130 504 130 470';
+const REAR_FLIPPER_MARK_PATH =
+  'M96 580C96 548 150 548 230 610C150 620 96 616 96 580';
 
 /** Draws a crawl. The left flipper marks of an asymmetric one lag by half a stride. */
 export function drawTrackDiagram(pattern: TrackPattern): Layer[] {
   const lag = pattern === 'asymmetric' ? STRIDE_LENGTH / 2 : 0;
-  const repeatMark = (inner: Point, outer: Point, depth: number): Shape => {
-    const mark = [
-      ...createArc(inner, outer, -depth),
-      ...createArc(outer, inner, -depth * 0.1),
-    ];
-    return [-1.5, -0.5, 0.5, 1.5].flatMap(stride => [
-      ...translateShape([mark], [0, stride * STRIDE_LENGTH - lag / 2]),
-      ...translateShape(
-        [mirrorPolyline(mark)],
-        [0, stride * STRIDE_LENGTH + lag / 2],
-      ),
+  const repeatMark = (pathData: string): Shape => {
+    const mark = parsePath(pathData);
+    return [-1, 0, 1].flatMap(stride => [
+      ...translateShape(mark, [0, stride * STRIDE_LENGTH - lag / 2]),
+      ...translateShape(mark.map(mirrorPolyline), [
+        0,
+        stride * STRIDE_LENGTH + lag / 2,
+      ]),
     ]);
   };
-  const plastronDrag = divideInterval(70, 930, 80).map((y): Point => [
-    lag * 0.12 * Math.sin((2 * Math.PI * y) / STRIDE_LENGTH),
-    y,
-  ]);
   return [
-    strokePolylines([plastronDrag], THEME_COLOR, 80, 0.25),
-    fillShape(repeatMark([66, 530], [190, 580], 36), THEME_COLOR, 0.5),
-    fillShape(repeatMark([130, 455], [430, 540], 58), THEME_COLOR),
+    fillShape(insetShape(parsePath(SAND_PATH), 0, 50), THEME_COLOR, 0.14),
+    fillShape(parsePath(PLASTRON_DRAG_PATH), THEME_COLOR, 0.14),
+    fillShape(repeatMark(REAR_FLIPPER_MARK_PATH), THEME_COLOR, 0.5),
+    fillShape(repeatMark(FRONT_FLIPPER_MARK_PATH), THEME_COLOR),
   ];
 }
