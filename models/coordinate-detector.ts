@@ -1,6 +1,7 @@
 import {isProbablePosition} from './coordinate-evidence';
-import {readAnglePairs} from './coordinate-grammar';
+import {type AnglePair, readAnglePairs} from './coordinate-grammar';
 import {
+  combinePatterns,
   extractLinkPosition,
   GRID_REFERENCE_PATTERN,
   isMapLink,
@@ -28,13 +29,17 @@ const ALL_LINKS_PATTERN = new RegExp(LINK_PATTERN.source, 'gi');
 const EVIDENCE_PATTERN =
   /\d[.,]\d\d|\d[\s:-]{1,3}\d\d?[\s:-]{1,3}\d\d?[.,]\d|\d\s{0,3}(?:[°*']|(?:d|deg[a-zé]*|grados?|n|s|north|nord|norte|south|sud|sur)(?![a-zà-ÿ']))|(?<![a-zà-ÿ])(?:n|s|north|nord|norte|south|sud|sur)\W{0,4}\d|(?<!\d)-\s{0,3}\d|\blat(?:itude?)?(?![a-z])|gps|wgs|\bpos|coord|loca[lt]i|ubicaci/i;
 
-/** Two values with at least four decimals, whatever the few words between them. */
-const PRECISE_VALUES_PATTERN =
-  /-?(?<!\d\.?)(?:1[0-7]\d|\d\d?)[.,]\d{4,20}(?!\.?\d)\D{1,40}(?:1[0-7]\d|\d\d?)[.,]\d{4,20}(?!\.?\d)/;
-
-/** Signed decimals after a phone keyboard has inserted a space after each full stop. */
-const SPACED_DECIMALS_PATTERN =
-  /(?<![\w.])(?:-\d\d?\. \d{3,8}[ ,;]{1,3}-?|\d\d?\. \d{3,8}[ ,;]{1,3}-)\d{1,3}\. \d{3,8}/;
+/** Latitude and longitude that the grammar does not read as a pair. */
+const LOOSE_PAIR_PATTERN = combinePatterns([
+  // Two values with at least four decimals, a few words apart.
+  /-?(?<!\d\.?)(?:1[0-7]\d|\d\d?)[.,]\d{4,20}(?!\.?\d)\D{1,40}(?:1[0-7]\d|\d\d?)[.,]\d{4,20}(?!\.?\d)/,
+  // Two values with hemispheres, a few words apart.
+  /\b\d\d?(?:[.,]\d|° ?)\d[\d.,'" ]{0,12}(?:[ns]|north|south|nord|sud|norte)\b\D{1,40}\d{1,3}(?:[.,]\d|° ?)\d[\d.,'" ]{0,12}(?:[ewo]|east|west|este?|ouest|oeste)\b/,
+  // Two labelled values, a few words apart.
+  /\blat(?:itude?)?\b\D{1,12}\d\d?[.,°] ?\d.{0,50}\b(?:long?|lng|longitude?)\b\D{1,12}\d{1,3}[.,°] ?\d{1,20}/,
+  // Signed decimals after a phone keyboard has inserted a space after each full stop.
+  /(?<![\w.])(?:-\d\d?\. \d{3,8}[ ,;]{1,3}-?|\d\d?\. \d{3,8}[ ,;]{1,3}-)\d{1,3}\. \d{3,8}/,
+]);
 
 function readCoordinates(text: string): Coordinates | null {
   const result = parseCoordinates(text);
@@ -69,9 +74,24 @@ function findUnparsedPosition(
   );
 }
 
-/** True for a neighbouring token that may give unmarked numbers another sign or order. */
-function canChangeReading(token: Token | undefined): boolean {
-  return token?.kind === 'hemisphere' || token?.kind === 'label';
+/** False when a token beside the pair may give its numbers another sign or order. */
+function isReliablePair(
+  pair: AnglePair,
+  previousToken: Token | undefined,
+  nextToken: Token | undefined,
+): boolean {
+  if (pair.every(angle => angle.hemisphere ?? angle.label)) {
+    return true;
+  }
+  const hasSign = pair.some(angle => angle.sign);
+  const hasNeighbor = (kind: Token['kind']): boolean =>
+    previousToken?.kind === kind || nextToken?.kind === kind;
+  return !(
+    hasNeighbor('label') ||
+    (hasNeighbor('hemisphere') && !hasSign) ||
+    (previousToken?.kind === 'dash' && !pair[0].sign) ||
+    previousToken?.text.toLowerCase() === 'x'
+  );
 }
 
 function findAnglePair(text: string): CoordinateMatch | null {
@@ -85,14 +105,11 @@ function findAnglePair(text: string): CoordinateMatch | null {
       .sort((left, right) => right[1].endIndex - left[1].endIndex);
     const lastToken = pair && tokens[pair[1].endIndex - 1];
     if (pair && lastToken) {
-      const previousToken = tokens[index - 1];
-      const isReliable =
-        pair.every(angle => angle.hemisphere ?? angle.label) ||
-        !(
-          (previousToken?.kind === 'dash' && !pair[0].sign) ||
-          canChangeReading(previousToken) ||
-          canChangeReading(tokens[pair[1].endIndex])
-        );
+      const isReliable = isReliablePair(
+        pair,
+        tokens[index - 1],
+        tokens[pair[1].endIndex],
+      );
       const {startIndex} = firstToken;
       const endIndex = lastToken.startIndex + lastToken.text.length;
       return {
@@ -118,8 +135,7 @@ export function findCoordinatesInText(text: string): CoordinateMatch | null {
     findUnparsedPosition(normalizedText, GRID_REFERENCE_PATTERN),
     EVIDENCE_PATTERN.test(normalizedText)
       ? (findAnglePair(normalizedText) ??
-        findUnparsedPosition(normalizedText, PRECISE_VALUES_PATTERN) ??
-        findUnparsedPosition(normalizedText, SPACED_DECIMALS_PATTERN))
+        findUnparsedPosition(normalizedText, LOOSE_PAIR_PATTERN))
       : null,
   ].filter(match => match !== null);
   return (

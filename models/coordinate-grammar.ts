@@ -83,11 +83,20 @@ export function readAngles(
   return angles;
 }
 
-/** The letter O on only one angle may be a mistyped zero, so it is not explicit. */
-function hasExplicitSign({hemisphere, sign}: Angle): boolean {
-  return hemisphere
-    ? hemisphere.text.toLowerCase() !== 'o'
-    : sign !== undefined;
+/**
+ * Whether an angle's sign is certain although its pair has only one hemisphere.
+ * A lone O can be a mistyped zero, and a lone "sur" or "est" a French word.
+ */
+function hasExplicitSign({hemisphere, sign}: Angle, index: number): boolean {
+  if (!hemisphere) {
+    return sign !== undefined;
+  }
+  const expectedAxis = index === 0 ? 'latitude' : 'longitude';
+  return (
+    !sign &&
+    hemisphere.axis === expectedAxis &&
+    hemisphere.text.toLowerCase() !== 'o'
+  );
 }
 
 /** Rejects splits that leave a hemisphere, a label or a number without an owner. */
@@ -112,8 +121,10 @@ export function readAnglePairs(
   const pairs: AnglePair[] = [];
   for (const first of readAngles(tokens, startIndex)) {
     const nextKind = tokens[first.endIndex]?.kind;
+    const isMarked = Boolean(first.hemisphere ?? first.label ?? first.sign);
     const hasSeparator =
       nextKind === 'separator' ||
+      (nextKind === 'conjunction' && isMarked) ||
       (nextKind === 'dash' && first.hemisphere !== undefined);
     const secondIndex = first.endIndex + Number(hasSeparator);
     for (const second of readAngles(tokens, secondIndex)) {

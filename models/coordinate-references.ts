@@ -7,21 +7,21 @@ export const LINK_PATTERN =
 const MAP_LINK_PATTERN =
   /^geo:|(?:^|[/.])(?:maps\.|earth\.google\.|(?:google\.[a-z.]{2,6}|goo\.gl|bing\.com|yandex\.[a-z]{2,3})\/maps|(?:openstreetmap\.org|osm\.org|osmand\.net|omaps\.app|ge0\.me|waze\.com|mapy\.(?:cz|com)|here\.com|what3words\.com|w3w\.co|plus\.codes)\/\S)/i;
 
-export const GRID_REFERENCE_PATTERN = new RegExp(
-  [
-    // UTM: 06K 199600 8058600
-    /\b[0-6]?\d ?[c-hj-np-x][ ,:]{1,3}(?:e ?)?0?\d{6}(?:[.,]\d{1,3})? ?m? ?e?[ ,;/]{1,3}(?:n ?)?\d{7}(?!\d)/,
-    // MGRS: 06K SF 99600 58600
-    /\b[0-6]?\d[c-hj-np-x] ?[a-hj-np-z][a-hj-np-v] ?(?:\d{5} ?\d{5}|\d{4} ?\d{4})\b/,
-    // Plus code: 53JGF56C+F5 or F56C+F5
-    /\b(?!\d{4,8}\+\d{2,3}\b)(?:[2-9cfghjmpqrvwx]{2}){2,4}\+[2-9cfghjmpqrvwx]{2,3}\b/,
-    // Three-word address: ///index.home.raft
-    /\/\/\/[a-zà-ÿ]{2,30}\.[a-zà-ÿ]{2,30}\.[a-zà-ÿ]{2,30}/,
-  ]
-    .map(pattern => pattern.source)
-    .join('|'),
-  'i',
-);
+/** A case-insensitive pattern that matches any of `patterns`. */
+export function combinePatterns(patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map(pattern => pattern.source).join('|'), 'i');
+}
+
+export const GRID_REFERENCE_PATTERN = combinePatterns([
+  // UTM: 06K 199600 8058600
+  /\b[0-6]?\d ?[c-hj-np-x][ ,:]{1,3}(?:e ?)?0?\d{6}(?:[.,]\d{1,3})? ?m? ?e?[ ,;/]{1,3}(?:n ?)?\d{7}(?!\d)/,
+  // MGRS: 06K SF 99600 58600
+  /\b[0-6]?\d[c-hj-np-x] ?[a-hj-np-z][a-hj-np-v] ?(?:\d{5} ?\d{5}|\d{4} ?\d{4})\b/,
+  // Plus code: 53JGF56C+F5 or F56C+F5
+  /\b(?!\d{4,8}\+\d{2,3}\b)(?:[2-9cfghjmpqrvwx]{2}){2,4}\+[2-9cfghjmpqrvwx]{2,3}\b/,
+  // Three-word address: ///index.home.raft
+  /\/\/\/[a-zà-ÿ]{2,30}\.[a-zà-ÿ]{2,30}\.[a-zà-ÿ]{2,30}/,
+]);
 
 const NUMBER = '(-?\\d{1,3}(?:\\.\\d+)?)(?![\\d.]\\d)';
 const PAIR = `${NUMBER},[ +]*${NUMBER}`;

@@ -14,6 +14,7 @@ type TokenContent =
   /** A hyphen that can be either a minus sign or a separator. */
   | {kind: 'dash'}
   | {kind: 'separator'}
+  | {kind: 'conjunction'}
   /** A word that introduces a position, such as "GPS". */
   | {kind: 'keyword'}
   | {kind: 'unknown'};
@@ -38,6 +39,7 @@ const VOCABULARY: [lexemes: string, content: TokenContent][] = [
   ["' m min minute minutes minuto minutos", {kind: 'unit', partIndex: 1}],
   [`" '' sec seconds secondes seg segundos`, {kind: 'unit', partIndex: 2}],
   [', ; / |', {kind: 'separator'}],
+  ['and et y &', {kind: 'conjunction'}],
   [':', {kind: 'joiner'}],
   ['+', {kind: 'sign', sign: 1}],
   [
@@ -79,6 +81,8 @@ const LETTER_DEGREE_PATTERN = /(\d)o(?= ?\d[\d.,]{0,9} ?')/gi;
 /** The letter s means seconds, not south, when both values end with it. */
 const LETTER_SECONDS_PATTERN =
   /(m ?\d[\d.,]{0,9} ?)s(\D{1,16}\d{1,3} ?d ?\d{1,2} ?m ?\d[\d.,]{0,9} ?)s/gi;
+/** The preposition in `17° de latitude sud`. */
+const PREPOSITION_PATTERN = /\b(?:de|of)(?= (?:lat|long)itud)/gi;
 const LEXEME_PATTERN =
   /\d+(?:[.,]\d+)*|(?<![\wà-ÿ.])\.\d+|wgs84|[a-zà-ÿ]+|''|(?<=\d):(?=\d)|[^\s()[\]{}:=.]/gi;
 
@@ -123,6 +127,7 @@ function classifyHyphen(
 /** Tokenizes the output of `normalizeCharacters`, in linear time. */
 export function tokenizeCoordinates(normalizedText: string): Token[] {
   const text = normalizedText
+    .replace(PREPOSITION_PATTERN, '  ')
     .replace(LETTER_DEGREE_PATTERN, '$1°')
     .replace(LETTER_SECONDS_PATTERN, '$1"$2"');
   const tokens: Token[] = [];

@@ -96,8 +96,11 @@ export function parseCoordinates(text: string): CoordinateResult {
   return parseAngles(
     normalizedText
       .replace(/^"(.*)"$/, '$1')
-      // A heading in the default order, a leading "@" and a trailing separator.
-      .replace(/^lat[a-z]*[ ,/-]{0,3}l[on][a-z]*|^@|[,;]$/gi, '')
+      // A heading in the default order, a leading "@", a trailing separator or accuracy.
+      .replace(
+        /^lat[a-z]*[ ,/-]{0,3}l[on][a-z]*|^@|[,;]$|\(?± ?\d+ ?m\)?$/gi,
+        '',
+      )
       // Phone keyboards insert a space after a full stop.
       .replace(/(?<![\d.,])(\d+) ?\. (?=\d+(?![\d.]))/g, '$1.'),
   );

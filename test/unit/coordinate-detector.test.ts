@@ -13,6 +13,7 @@ const ORDINARY_NOTES = [
   '85.5, 78.2',
   '45,5 42,25',
   '85.5 x 78.2 cm',
+  'Entre 1.254 y 1.312 huevos',
   'longitud 85,5 ancho 78,2',
   'long 85.5, long 86.1',
   'Weights 1.254, 1.312 kg',
@@ -71,6 +72,8 @@ describe('findCoordinatesInText', () => {
     '17.32.19 S 149.49.46 W',
     '17.5388 - 149.8295',
     '-17.5388 and then -149.8295',
+    'lat -17.539 (roughly), and lon -149.830',
+    `17°32'19"S, and about 149°49'46"W`,
   ])('reports %j without coordinates', text => {
     expect(findCoordinatesInText(`See ${text}.`)).toEqual({
       startIndex: 4,
@@ -93,6 +96,17 @@ describe('findCoordinatesInText', () => {
   test.each(ORDINARY_NOTES)('ignores %j', text => {
     expect(findCoordinatesInText(text)).toBeNull();
   });
+
+  test.each(['sur la plage', 'est vide', 's’est effondré', 'o cerca'])(
+    'does not read %j as a hemisphere',
+    words => {
+      expect(findCoordinatesInText(`-12.5776, -38.0021 ${words}`)).toEqual({
+        startIndex: 0,
+        endIndex: 18,
+        coordinates: {latitude: -12.5776, longitude: -38.0021},
+      });
+    },
+  );
 
   test('returns the first of several positions', () => {
     const match = findCoordinatesInText(
