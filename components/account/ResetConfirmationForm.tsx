@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {resetConfirmationBodySchema} from '../../models/account';
+import {RESET_CODE_LIFETIME_MINUTES} from '../../models/limits';
 import {Column} from '../../stylesheets/layout';
 import {BodyText} from '../../stylesheets/typography';
 import {useSession} from '../app-context';
@@ -28,7 +29,10 @@ export function ResetConfirmationForm({
   return (
     <>
       <BodyText $align="center">
-        {t('account.reset.codeSent', {email})}
+        {t('account.reset.codeSent', {
+          email,
+          minuteCount: RESET_CODE_LIFETIME_MINUTES,
+        })}
       </BodyText>
       <TextField
         label={t('account.reset.code')}

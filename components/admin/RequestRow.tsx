@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import moment from 'moment';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
@@ -50,7 +49,7 @@ export function RequestRow({
     <Container role="group" aria-label={request.email} $gap={10}>
       <Column>
         <RowTitle>{request.institution}</RowTitle>
-        <CaptionText>{`${request.email} · ${formatDate(moment(request.createdAt).format())}`}</CaptionText>
+        <CaptionText>{`${request.email} · ${formatDate(request.createdAt)}`}</CaptionText>
       </Column>
       <BodyText>{request.justification}</BodyText>
       <FieldError message={errorMessage} />

@@ -15,13 +15,15 @@ interface ChipProps {
   icon?: IconComponent;
 }
 
-const Container = styled(Touchable)<{$isSelected: boolean}>`
+// Without an icon the padding absorbs the check mark's width, so that selecting
+// a chip does not reflow its row.
+const Container = styled(Touchable)<{$isSelected: boolean; $hasIcon: boolean}>`
   flex-direction: row;
   align-items: center;
   justify-content: center;
-  gap: 6px;
+  gap: 4px;
   max-width: 100%;
-  padding: 6px 14px;
+  padding: 6px ${({$hasIcon}) => ($hasIcon ? 8 : 18)}px;
   border-width: 1px;
   border-radius: ${BORDER_RADIUS}px;
   border-color: ${({theme, $isSelected}) => theme.colors[$isSelected ? 'primary' : 'outline']};
@@ -41,12 +43,13 @@ export function Chip({
       role={role}
       aria-checked={isSelected}
       $isSelected={isSelected}
+      $hasIcon={Boolean(visibleIcon)}
       onPress={() => onPress()}>
       {visibleIcon && (
         <Icon
           icon={visibleIcon}
           color={isSelected ? 'onPrimary' : 'primary'}
-          size={18}
+          size={16}
         />
       )}
       <BodyText $color={isSelected ? 'onPrimary' : 'text'}>{label}</BodyText>

@@ -15,7 +15,7 @@ export const account = {
     intro: 'We will e-mail you a code to choose a new password.',
     sendCode: 'Send code',
     codeSent:
-      'If {{email}} has an account, a code is on its way. It works for 15 minutes.',
+      'If {{email}} has an account, a code is on its way. It works for {{minuteCount}} minutes.',
     code: 'Code from the e-mail',
     confirm: 'Set password and sign in',
     resend: 'Ask for a new code',

@@ -18,7 +18,7 @@ export const account: typeof english = {
       'Te enviaremos un código por correo para elegir una contraseña nueva.',
     sendCode: 'Enviar código',
     codeSent:
-      'Si {{email}} tiene una cuenta, el código va en camino. Sirve durante 15 minutos.',
+      'Si {{email}} tiene una cuenta, el código va en camino. Sirve durante {{minuteCount}} minutos.',
     code: 'Código del correo',
     confirm: 'Guardar e iniciar sesión',
     resend: 'Pedir un código nuevo',

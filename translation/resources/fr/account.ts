@@ -18,7 +18,7 @@ export const account: typeof english = {
       'Nous vous enverrons un code par e-mail pour choisir un nouveau mot de passe.',
     sendCode: 'Envoyer le code',
     codeSent:
-      'Si {{email}} a un compte, un code est en route. Il est valable 15 minutes.',
+      'Si {{email}} a un compte, un code est en route. Il est valable {{minuteCount}} minutes.',
     code: 'Code reçu par e-mail',
     confirm: 'Valider et se connecter',
     resend: 'Demander un nouveau code',
