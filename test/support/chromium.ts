@@ -9,10 +9,13 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxAimPopup',
   // This list replaces Playwright's, so it repeats the entries that prevent
   // background requests and lost input.
+  'AimEnabled',
+  'LensOverlay',
   'MediaRouter',
+  'NetworkTimeServiceQuerying',
   'OptimizationHints',
   'PaintHolding',
-  'Translate',
+  'PreconnectToSearch',
 ];
 
 function findChromium() {
