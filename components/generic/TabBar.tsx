@@ -31,9 +31,9 @@ const Tab = styled(Touchable)<{$isSelected: boolean}>`
   flex: 1;
   align-items: center;
   gap: 1px;
-  padding: 6px 0px;
-  border-top-width: 3px;
-  border-top-color: ${({theme, $isSelected}) => theme.colors[$isSelected ? 'onBrand' : 'brand']};
+  padding: 8px 0px 4px;
+  border-bottom-width: 3px;
+  border-bottom-color: ${({theme, $isSelected}) => theme.colors[$isSelected ? 'onBrand' : 'brand']};
   background-color: ${({theme, $isSelected}) => theme.colors[$isSelected ? 'brandSelected' : 'brand']};
 `;
 
