@@ -29,7 +29,7 @@ export interface DeviceData {
   removeForm(observationId: string): Promise<void>;
   /** Gives the records and forms that never had an owner to `session`, unless it has ended. */
   assignGuestData(session: Session): Promise<void>;
-  /** Erases the records, forms and photos of the accounts that match. */
+  /** Erases the records, forms and photos of the accounts that match, and the tile cache. */
   eraseAccountData(isMatch: (ownerEmail: string) => boolean): Promise<void>;
   /** Removes the files that an earlier run left unlisted. Call before a form can open. */
   sweepPhotoFiles(): Promise<void>;
@@ -152,6 +152,8 @@ export async function openDeviceData(
       );
       await removeUnlistedPhotos(formPhotoIds);
       await photoRemoval;
+      // Cached tiles show which beaches were viewed.
+      await dependencies.tileStore.removeAllTiles().catch(() => undefined);
     },
 
     async sweepPhotoFiles() {

@@ -29,14 +29,17 @@ export function createObservationsStore(
     };
   }
 
-  const store = createStore<ObservationsState>(() => ({
+  const store = createStore<ObservationsState>(setState => ({
     ...getSnapshot(),
+    lastSave: null,
     async saveObservation(input, initialInput) {
+      const isNew = records.getRecord(input.id) === null;
       await deviceData.saveObservation(
         sessions.currentEmail,
         input,
         initialInput,
       );
+      setState({lastSave: {observationId: input.id, isNew}});
       requestSync('due');
     },
     async deleteObservation(observationId) {

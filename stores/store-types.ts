@@ -73,6 +73,8 @@ export interface ObservationsState {
   /** Records of accounts that are signed out, and how many of them are unsent. */
   hiddenCount: number;
   hiddenUnsentCount: number;
+  /** A new object after each successful `saveObservation`. */
+  lastSave: {observationId: string; isNew: boolean} | null;
   /**
    * Creates or updates the record with `input.id`; resolves once it is durable.
    * `initialInput` is the record as the form opened it: only differences from
@@ -106,6 +108,8 @@ export interface UnfinishedForm {
 export interface UnfinishedFormState {
   /** The current user's latest unsaved form. It survives a restart and never uploads. */
   unfinishedForm: UnfinishedForm | null;
+  /** The current user's form for `observationId`, even if it is not the latest. */
+  findForm(observationId: string): UnfinishedForm | null;
   persistForm(form: UnfinishedForm): Promise<void>;
   /**
    * Removes the form with `observationId`, by default `unfinishedForm`, and the

@@ -7,16 +7,19 @@ export function createUnfinishedFormStore(
   deviceData: DeviceData,
   sessions: SessionManager,
 ): StoreApi<UnfinishedFormState> {
-  function findVisibleForm(): UnfinishedForm | null {
+  function findVisibleForm(observationId?: string): UnfinishedForm | null {
     return (
       deviceData.forms.findForm(
-        ({ownerEmail}) => ownerEmail === sessions.currentEmail,
+        ({form, ownerEmail}) =>
+          ownerEmail === sessions.currentEmail &&
+          (observationId === undefined || form.observationId === observationId),
       )?.form ?? null
     );
   }
 
   const store = createStore<UnfinishedFormState>(() => ({
     unfinishedForm: findVisibleForm(),
+    findForm: findVisibleForm,
     persistForm: form => deviceData.saveForm(sessions.currentEmail, form),
     async clearForm(observationId = findVisibleForm()?.observationId) {
       if (observationId !== undefined) {

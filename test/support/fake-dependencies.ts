@@ -19,6 +19,7 @@ import {
   type FakeKeyValueStorage,
   type FakeTokenStorage,
 } from './fake-storage';
+import {createFakeTileStore} from './fake-tile-store';
 import {TEST_PUBLIC_KEY_PEM} from './location-keys';
 
 interface FakeNetworkMonitor extends NetworkMonitor {
@@ -44,6 +45,7 @@ export interface FakeDependencies extends ServiceDependencies {
   locationProvider: FakeLocationProvider;
   networkMonitor: FakeNetworkMonitor;
   photoPicker: FakePhotoPicker;
+  tileStore: ReturnType<typeof createFakeTileStore>;
   tokenStorage: FakeTokenStorage;
 }
 
@@ -131,6 +133,7 @@ export function createFakeDependencies({
     photoPicker: createFakePhotoPicker(),
     imageResizer: createFakeImageResizer(fileSystem),
     fileSystem,
+    tileStore: createFakeTileStore(),
     crypto: {randomUUID: () => randomUUID(), subtle: webcrypto.subtle},
     localeProvider: {getLanguageCodes: () => ['en']},
     clock: createFakeClock(),

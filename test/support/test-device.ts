@@ -91,7 +91,7 @@ export class TestDevice {
   /** Every request that left the device, oldest first. */
   readonly requests: TestRequest[] = [];
   stores!: AppStores;
-  private readonly server: Pick<SyncServer, 'sendRequest'>;
+  private readonly server: SyncServer | null;
   private interceptors: {pattern: RegExp; handler: RequestHandler}[] = [];
   private process = {isKilled: true, killed: createDeferred()};
   private remainingWriteCount = Infinity;
@@ -99,8 +99,9 @@ export class TestDevice {
   /** Encryptions and request serialisations, which finish outside the microtask queue. */
   private activeOperationCount = 0;
 
+  /** With a null `server`, every request fails. */
   constructor(
-    server: Pick<SyncServer, 'sendRequest'>,
+    server: SyncServer | null,
     dependencies = createFakeDependencies(),
   ) {
     this.server = server;
@@ -282,7 +283,7 @@ export class TestDevice {
 
   /** After a kill, no call from the old process has an effect or returns. */
   private createProcessDependencies(): ServiceDependencies {
-    const {process, dependencies} = this;
+    const {process, dependencies, server} = this;
     const waitForever = () => new Promise<never>(() => {});
 
     const wrapStorage = <Storage extends object>(storage: Storage): Storage =>
@@ -315,11 +316,15 @@ export class TestDevice {
 
     const httpAdapter = createTestHttpAdapter(async request => {
       this.activeOperationCount--;
-      if (process.isKilled || !dependencies.networkMonitor.isConnected) {
+      if (
+        !server ||
+        process.isKilled ||
+        !dependencies.networkMonitor.isConnected
+      ) {
         throw new Error('no connection');
       }
       this.requests.push(request);
-      const forwardRequest = () => this.server.sendRequest(request);
+      const forwardRequest = () => server.sendRequest(request);
       const interceptor = this.interceptors.find(({pattern}) =>
         pattern.test(`${request.method} ${request.url}`),
       );
