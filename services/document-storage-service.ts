@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {AppError} from '../models/app-error';
 import type {KeyValueStorage} from './dependencies';
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 
 const envelopeSchema = z.object({
   version: z.literal(FORMAT_VERSION),
