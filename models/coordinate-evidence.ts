@@ -86,6 +86,9 @@ function isProbableSexagesimalPair(pair: AnglePair): boolean {
   if (pair.every(angle => angle.parts.length === 3)) {
     return decimalCount > 0 || pair.every(angle => angle.sign?.sign === -1);
   }
+  if (pair.every(angle => angle.unitCount > 0)) {
+    return decimalCount > 0 || hasMinusSign;
+  }
   return decimalCount >= (hasMinusSign ? 2 : 3);
 }
 
