@@ -5,11 +5,11 @@ import {
   identifyTrack,
   type TrackMeasurement,
 } from '../../models/identification';
-import {parseNumber} from '../../models/numbers';
 import type {KnownSpeciesCode} from '../../models/species-codes';
+import {useErrorMessage} from '../form/use-error-message';
+import {useNumberText} from '../form/use-number-text';
 import type {ButtonProps} from '../generic/Button';
 import {TextField} from '../generic/TextField';
-import {useFormatters} from '../generic/use-formatters';
 import {formatMeasurements} from '../species/measurement-text';
 import {useOrderedSpeciesCodes} from '../species/use-ordered-species-codes';
 import {GaitPicker} from './GaitPicker';
@@ -26,17 +26,29 @@ export function TrackIdentification({
   onClose,
 }: IdentificationProps & {initialTrack: TrackMeasurement}): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatters();
+  const {formatExactNumber, unitLabel} = useNumberText(WIDTH_FIELD);
   const candidates = useOrderedSpeciesCodes(regionCode);
   const [widthText, setWidthText] = useState(
-    initialTrack.widthCm === null ? '' : formatNumber(initialTrack.widthCm),
+    initialTrack.widthCm === null
+      ? ''
+      : formatExactNumber(initialTrack.widthCm),
   );
   const [pattern, setPattern] = useState(initialTrack.pattern);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const width = parseNumber(widthText, WIDTH_FIELD);
+  const width = parseFieldInput(WIDTH_FIELD, widthText);
+  const widthError = useErrorMessage(
+    isSubmitted && !width.success ? width.error : undefined,
+    WIDTH_FIELD,
+  );
   const result =
     isSubmitted && width.success
-      ? identifyTrack({widthCm: width.data, pattern}, candidates)
+      ? identifyTrack(
+          {
+            widthCm: typeof width.data === 'number' ? width.data : null,
+            pattern,
+          },
+          candidates,
+        )
       : null;
 
   function describeTrack(speciesCode: KnownSpeciesCode): string {
@@ -78,9 +90,11 @@ export function TrackIdentification({
       ) : (
         <>
           <TextField
-            label={`${t('fields.labels.widthCm')} (${t('fields.units.cm')})`}
+            label={`${t('fields.labels.widthCm')} (${unitLabel})`}
             hint={t('fields.hints.widthCm')}
+            error={widthError}
             inputMode="decimal"
+            enterKeyHint="done"
             value={widthText}
             onChangeText={changeWidth}
           />
