@@ -16,11 +16,11 @@ import {useFormatters} from '../generic/use-formatters';
 
 interface ObservationText {
   getSpeciesName(speciesCode: SpeciesCode): string;
-  /** Formats one field of `details` with its unit; null if the field is empty. */
-  formatDetail<Type extends ObservationType>(
+  /** The label and formatted value of one field. `value` is null if the field is empty. */
+  describeDetail<Type extends ObservationType>(
     observation: ObservationSummary & {type: Type},
-    fieldName: keyof Details<Type>,
-  ): string | null;
+    fieldName: keyof Details<Type> & string,
+  ): {label: string; value: string | null};
   /** The value that best distinguishes a record from others of its type. */
   formatKeyFigure(observation: ObservationSummary): string | null;
   /** The type and its main qualifier, such as `Track · False crawl`. */
@@ -30,11 +30,11 @@ interface ObservationText {
 export function useObservationText(): ObservationText {
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
-  const {formatFieldValue, formatPercentage} = useFieldText();
+  const {formatFieldValue, formatPercentage, getFieldLabel} = useFieldText();
 
   function formatDetail(
     {type, details}: ObservationSummary,
-    fieldName: PropertyKey,
+    fieldName: string,
   ): string | null {
     const field = getFields(type).find(({name}) => name === fieldName);
     const value = field ? getDetailValue(details, field) : null;
@@ -92,7 +92,10 @@ export function useObservationText(): ObservationText {
       speciesCode === 'unknown'
         ? t('observations.unknownSpecies')
         : t(`species.names.${speciesCode}`),
-    formatDetail,
+    describeDetail: (observation, fieldName) => ({
+      label: getFieldLabel(fieldName),
+      value: formatDetail(observation, fieldName),
+    }),
     formatKeyFigure,
     formatTypeSummary: observation =>
       [t(`fields.types.${observation.type}`), formatQualifier(observation)]

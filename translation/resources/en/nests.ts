@@ -2,7 +2,6 @@ export const nests = {
   nameWithMarker: 'Nest {{markerCode}}',
   nameWithDate: 'Nest of {{date}}',
   attentionTitle: 'Nests to watch',
-  showAll: 'Show all {{formattedCount}} nests',
   stages: {
     incubating: 'Incubating',
     due: 'Due',
@@ -37,4 +36,6 @@ export const nests = {
     message: 'This turtle nested. Log the nest to follow it until it hatches.',
     action: 'Log the nest',
   },
+  showMore: 'Show more nests ({{remainingCount}})',
+  linked: 'Linked to this observation',
 };

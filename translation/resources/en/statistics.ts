@@ -1,7 +1,5 @@
 export const statistics = {
   title: 'Statistics',
-  emptyMessage:
-    'Your totals and charts appear here once you log an observation.',
   sections: {
     turtles: 'Turtles',
     nesting: 'Nesting',

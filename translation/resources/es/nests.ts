@@ -4,7 +4,6 @@ export const nests: typeof english = {
   nameWithMarker: 'Nido {{markerCode}}',
   nameWithDate: 'Nido del {{date}}',
   attentionTitle: 'Nidos por vigilar',
-  showAll: 'Ver los {{formattedCount}} nidos',
   stages: {
     incubating: 'Incubando',
     due: 'Por eclosionar',
@@ -42,4 +41,6 @@ export const nests: typeof english = {
       'Esta tortuga anidó. Registra el nido para seguirlo hasta la eclosión.',
     action: 'Registrar el nido',
   },
+  showMore: 'Ver más nidos ({{remainingCount}})',
+  linked: 'Vinculado a esta observación',
 };

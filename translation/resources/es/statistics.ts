@@ -2,8 +2,6 @@ import type {statistics as english} from '../en/statistics';
 
 export const statistics: typeof english = {
   title: 'Estadísticas',
-  emptyMessage:
-    'Tus totales y gráficos aparecerán aquí cuando registres una observación.',
   sections: {
     turtles: 'Tortugas',
     nesting: 'Anidación',

@@ -4,7 +4,6 @@ export const nests: typeof english = {
   nameWithMarker: 'Nid {{markerCode}}',
   nameWithDate: 'Nid du {{date}}',
   attentionTitle: 'Nids à surveiller',
-  showAll: 'Voir les {{formattedCount}} nids',
   stages: {
     incubating: 'En incubation',
     due: 'Éclosion attendue',
@@ -42,4 +41,6 @@ export const nests: typeof english = {
       'Cette tortue a pondu. Notez le nid pour le suivre jusqu’à l’éclosion.',
     action: 'Noter le nid',
   },
+  showMore: 'Voir plus de nids ({{remainingCount}})',
+  linked: 'Lié à cette observation',
 };

@@ -2,8 +2,6 @@ import type {statistics as english} from '../en/statistics';
 
 export const statistics: typeof english = {
   title: 'Statistiques',
-  emptyMessage:
-    'Vos totaux et graphiques apparaîtront ici dès votre première observation.',
   sections: {
     turtles: 'Tortues',
     nesting: 'Ponte',
