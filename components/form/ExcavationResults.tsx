@@ -1,0 +1,42 @@
+import {memo, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ExcavationSuccess} from '../../models/excavation';
+import {FlexColumn, Row} from '../../stylesheets/layout';
+import {CaptionText, DisplayText} from '../../stylesheets/typography';
+import {Notice} from '../generic/Notice';
+import {useFieldText} from '../generic/use-field-text';
+
+const RESULT_NAMES = ['hatchingSuccessPct', 'emergenceSuccessPct'] as const;
+/** The footer does not scroll, and must leave room for the focused input. */
+const MAX_FONT_SCALE = 1.3;
+
+export const ExcavationResults = memo(
+  (success: Partial<ExcavationSuccess>): ReactElement => {
+    const {getFieldLabel, formatPercentage} = useFieldText();
+    return (
+      <Row $gap={8} $align="flex-end">
+        {RESULT_NAMES.map(name => (
+          <FlexColumn key={name} accessible testID={name}>
+            <CaptionText $align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {getFieldLabel(name)}
+            </CaptionText>
+            <DisplayText $align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {formatPercentage(success[name] ?? null)}
+            </DisplayText>
+          </FlexColumn>
+        ))}
+      </Row>
+    );
+  },
+);
+
+export const CountConflictNotice = memo((): ReactElement => {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      severity="warning"
+      title={t('form.countConflict.title')}
+      message={t('form.countConflict.message')}
+    />
+  );
+});

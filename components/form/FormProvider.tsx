@@ -1,0 +1,156 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {shouldOfferNest} from '../../models/form-nest-links';
+import {buildObservationInput} from '../../models/form-validation';
+import {type FormValues, hasUserChanges} from '../../models/form-values';
+import type {AppStores} from '../../stores/store-types';
+import {useStores} from '../app-context';
+import {useToast} from '../generic/Toast';
+import {useAsyncAction} from '../generic/use-async-action';
+import {FormActionsContext, FormStateContext} from './form-context';
+import {LeaveGuard} from './LeaveGuard';
+import {LogNestDialog} from './LogNestDialog';
+import {useFormPersistence} from './use-form-persistence';
+import {useFormValues} from './use-form-values';
+import {usePhotoImport} from './use-photo-import';
+
+interface FormProviderProps {
+  initialValues: FormValues;
+  isRestored: boolean;
+  children: ReactNode;
+}
+
+const SHOW_LIST_ACTION = StackActions.popTo('Tabs', {screen: 'Observations'});
+
+async function linkSourceTrack(
+  stores: AppStores,
+  {id, sourceTrackId}: FormValues,
+): Promise<void> {
+  const {observationsById, saveObservation} = stores.observations.getState();
+  const track = sourceTrackId && observationsById.get(sourceTrackId);
+  if (track) {
+    await saveObservation({...track, nestId: id}, track);
+  }
+}
+
+function getUploadCondition({
+  session,
+  sync,
+}: AppStores): 'guest' | 'offline' | 'online' {
+  if (!session.getState().account) {
+    return 'guest';
+  }
+  return sync.getState().isOnline ? 'online' : 'offline';
+}
+
+/** Owns the form's state from opening to saving. A change renders only the context's consumers. */
+export function FormProvider({
+  initialValues,
+  isRestored,
+  children,
+}: FormProviderProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const stores = useStores();
+  const showToast = useToast();
+  const {runAction, errorMessage} = useAsyncAction();
+  const [phase, setPhase] = useState<
+    'editing' | 'saveRequested' | 'offeringNest' | 'saved'
+  >('editing');
+
+  const {
+    values,
+    errors,
+    submitCount,
+    isSubmitting,
+    getValues,
+    updateValues,
+    setFieldTouched,
+    submitForm,
+  } = useFormValues(initialValues, validValues =>
+    runAction(() => saveForm(validValues)),
+  );
+  const isChanged = isRestored || hasUserChanges(values, initialValues);
+  const persistence = useFormPersistence(values, isChanged);
+  const [photoImport, addPhotos] = usePhotoImport({
+    getValues,
+    updateValues,
+    persistence,
+  });
+
+  async function saveForm(validValues: FormValues): Promise<void> {
+    const input = buildObservationInput(validValues);
+    await stores.observations
+      .getState()
+      .saveObservation(input, validValues.initialInput ?? undefined);
+    await linkSourceTrack(stores, validValues);
+    persistence.closeAndClearForm();
+    if (shouldOfferNest(input, validValues.initialInput)) {
+      setPhase('offeringNest');
+    } else {
+      showObservationList();
+    }
+  }
+
+  function showObservationList(): void {
+    setPhase('saved');
+    showToast(t(`form.saved.${getUploadCondition(stores)}`));
+    navigation.dispatch(SHOW_LIST_ACTION);
+  }
+
+  // A requested save waits for the import. If a photo fails meanwhile, the form
+  // stays open to say so.
+  const [lastFailure, setLastFailure] = useState(photoImport.failure);
+  if (photoImport.failure !== lastFailure) {
+    setLastFailure(photoImport.failure);
+    setPhase('editing');
+  }
+  useEffect(() => {
+    if (phase === 'saveRequested' && !photoImport.isBusy) {
+      setPhase('editing');
+      submitForm();
+    }
+  }, [phase, photoImport.isBusy, submitForm]);
+
+  const actions = useMemo(
+    () => ({
+      getValues,
+      updateValues,
+      setFieldTouched,
+      addPhotos,
+      requestSave: () => setPhase('saveRequested'),
+    }),
+    [addPhotos, getValues, setFieldTouched, updateValues],
+  );
+  const isSaving = isSubmitting || phase !== 'editing';
+  return (
+    <FormActionsContext value={actions}>
+      <FormStateContext
+        value={{
+          values,
+          errors,
+          submitCount,
+          photoImport,
+          isSaving,
+          saveErrorMessage: errorMessage,
+        }}>
+        {children}
+      </FormStateContext>
+      <LeaveGuard
+        persistence={persistence}
+        isChanged={isChanged}
+        isImporting={photoImport.pendingCount > 0}
+      />
+      {phase === 'offeringNest' && (
+        <LogNestDialog trackId={values.id} onDecline={showObservationList} />
+      )}
+    </FormActionsContext>
+  );
+}

@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import styled, {useTheme} from 'styled-components/native';
+import {Row} from '../../stylesheets/layout';
+import {RowTitle} from '../../stylesheets/typography';
+import {Icon, type IconComponent} from '../generic/Icon';
+import {Touchable} from '../generic/Touchable';
+
+interface ToolbarAction {
+  icon: IconComponent;
+  label: string;
+  accessibilityLabel: string;
+  isBusy?: boolean;
+  onPress(): void;
+}
+
+const Toolbar = styled(Row)`
+  margin: 8px -12px -12px;
+  border-top-width: ${StyleSheet.hairlineWidth}px;
+  border-top-color: ${({theme}) => theme.colors.divider};
+`;
+
+const ToolbarButton = styled(Touchable)`
+  flex-grow: 1;
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  padding: 4px 8px;
+`;
+
+/** A row of actions along the bottom edge of a `Panel`. */
+export function LocationToolbar({
+  actions,
+}: {
+  actions: readonly ToolbarAction[];
+}): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <Toolbar $wrap>
+      {actions.map(({icon, label, accessibilityLabel, isBusy, onPress}) => (
+        <ToolbarButton
+          key={label}
+          aria-label={accessibilityLabel}
+          aria-busy={isBusy}
+          onPress={() => onPress()}>
+          {isBusy ? (
+            <ActivityIndicator aria-hidden color={colors.primary} />
+          ) : (
+            <Icon icon={icon} size={20} />
+          )}
+          <RowTitle $color="primary">{label}</RowTitle>
+        </ToolbarButton>
+      ))}
+    </Toolbar>
+  );
+}

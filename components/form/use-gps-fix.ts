@@ -1,0 +1,46 @@
+import {useEffect, useState} from 'react';
+import {applyGpsFix, needsAutomaticFix} from '../../models/form-autofill';
+import {
+  acquireLocation,
+  type LocationFailureCode,
+} from '../../services/location-service';
+import {useDependencies} from '../app-context';
+import {useFormActions} from './form-context';
+
+/** A new `searching` object restarts the acquisition. */
+type Acquisition =
+  | {status: 'searching'}
+  | {status: 'idle'; errorCode: LocationFailureCode | null};
+
+interface GpsFix {
+  isSearching: boolean;
+  errorCode: LocationFailureCode | null;
+  requestFix(): void;
+}
+
+/** Feeds GPS fixes to the form: automatically for a new record, and on request. */
+export function useGpsFix(): GpsFix {
+  const dependencies = useDependencies();
+  const {getValues, updateValues} = useFormActions();
+  const [acquisition, setAcquisition] = useState<Acquisition>(() =>
+    needsAutomaticFix(getValues(), dependencies.clock.getTimeMs())
+      ? {status: 'searching'}
+      : {status: 'idle', errorCode: null},
+  );
+  useEffect(() => {
+    if (acquisition.status === 'searching') {
+      return acquireLocation(dependencies, {
+        onLocation: fix => updateValues(values => applyGpsFix(values, fix)),
+        onFinish: errorCode => setAcquisition({status: 'idle', errorCode}),
+      });
+    }
+  }, [acquisition, dependencies, updateValues]);
+  return {
+    isSearching: acquisition.status === 'searching',
+    errorCode: acquisition.status === 'idle' ? acquisition.errorCode : null,
+    requestFix() {
+      updateValues(values => ({...values, isGpsRequested: true}));
+      setAcquisition({status: 'searching'});
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import {useCallback, useRef, useState} from 'react';
+import {getErrorCode} from '../../models/app-error';
+import {addPhoto} from '../../models/form-autofill';
+import {MAX_PHOTO_COUNT} from '../../models/limits';
+import type {PhotoSource} from '../../services/dependencies';
+import {removePhotoFiles} from '../../services/photo-file-service';
+import {importPhoto} from '../../services/photo-import-service';
+import {useDependencies} from '../app-context';
+import type {
+  FormActions,
+  PhotoFailure,
+  PhotoImportStatus,
+} from './form-context';
+import type {FormPersistence} from './use-form-persistence';
+
+interface PhotoImportOptions extends Pick<
+  FormActions,
+  'getValues' | 'updateValues'
+> {
+  persistence: FormPersistence;
+}
+
+const IDLE_STATUS: PhotoImportStatus = {
+  isBusy: false,
+  pendingCount: 0,
+  failure: null,
+  lastSource: null,
+};
+
+/** Opens the picker and attaches its photos one at a time. A failure skips only its photo. */
+export function usePhotoImport({
+  getValues,
+  updateValues,
+  persistence,
+}: PhotoImportOptions): [PhotoImportStatus, FormActions['addPhotos']] {
+  const dependencies = useDependencies();
+  const [status, setStatus] = useState(IDLE_STATUS);
+  const isBusyRef = useRef(false);
+  const updateStatus = useCallback(
+    (changes: Partial<PhotoImportStatus>) =>
+      setStatus(current => ({...current, ...changes})),
+    [],
+  );
+
+  const pickAndImportPhotos = useCallback(
+    async (source: PhotoSource): Promise<PhotoFailure | null> => {
+      // Android can kill the app behind the camera.
+      await persistence.storeForm(getValues()).catch(() => undefined);
+      const result = await dependencies.photoPicker
+        .pickPhotos(source, MAX_PHOTO_COUNT - getValues().photos.length)
+        .catch(() => ({status: 'unavailable'}) as const);
+      if (result.status !== 'picked') {
+        return result.status === 'cancelled'
+          ? null
+          : {code: result.status, source};
+      }
+
+      const errorCodes = [];
+      for (const [index, uri] of result.uris.entries()) {
+        updateStatus({pendingCount: result.uris.length - index});
+        try {
+          const photo = await importPhoto(dependencies, uri);
+          if (persistence.isClosed) {
+            await removePhotoFiles(dependencies, [photo.id]);
+          } else {
+            updateValues(values =>
+              addPhoto(values, photo, dependencies.clock.getTimeMs()),
+            );
+            updateStatus({lastSource: source});
+          }
+        } catch (error) {
+          errorCodes.push(getErrorCode(error));
+        }
+      }
+      const code = errorCodes.includes('storage_failed')
+        ? 'storage_failed'
+        : 'unreadable';
+      return errorCodes.length > 0 ? {code, count: errorCodes.length} : null;
+    },
+    [dependencies, getValues, persistence, updateStatus, updateValues],
+  );
+
+  const addPhotos = useCallback(
+    async (source: PhotoSource) => {
+      if (isBusyRef.current) {
+        return;
+      }
+      isBusyRef.current = true;
+      updateStatus({isBusy: true, failure: null});
+      const failure = await pickAndImportPhotos(source);
+      isBusyRef.current = false;
+      updateStatus({isBusy: false, pendingCount: 0, failure});
+    },
+    [pickAndImportPhotos, updateStatus],
+  );
+  return [status, addPhotos];
+}
