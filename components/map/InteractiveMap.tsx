@@ -153,7 +153,7 @@ export function InteractiveMap({
         {extraControl}
         <DetailedMapButton source={source} />
       </MapControls>
-      {user.error && (
+      {gpsState === 'locating' && user.error && (
         <Dialog
           title={t('map.myPosition')}
           message={user.error.message}

@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {ActivityIndicator} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 import {BORDER_RADIUS} from '../../stylesheets/metrics';
 import {Icon, type IconComponent} from '../generic/Icon';
@@ -14,18 +14,20 @@ interface MapButtonProps {
   isDisabled?: boolean;
 }
 
-/** A column from the bottom right corner upward, which wraps on a short map. */
-export const MapControls = styled.View.attrs({pointerEvents: 'box-none'})`
-  position: absolute;
-  top: 8px;
-  right: 8px;
-  bottom: 32px;
-  left: 8px;
-  flex-direction: column-reverse;
-  flex-wrap: wrap-reverse;
-  align-content: flex-start;
-  gap: 6px;
-`;
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    top: 8,
+    right: 8,
+    bottom: 32,
+    left: 8,
+    flexDirection: 'column-reverse',
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+});
 
 const Container = styled(Touchable)<{$isActive: boolean}>`
   align-items: center;
@@ -35,6 +37,11 @@ const Container = styled(Touchable)<{$isActive: boolean}>`
   border-color: ${({theme}) => theme.colors.outline};
   background-color: ${({theme, $isActive}) => theme.colors[$isActive ? 'primary' : 'background']};
 `;
+
+/** A column from the bottom right corner upward, which wraps on a short map. */
+export function MapControls({children}: {children: ReactNode}): ReactElement {
+  return <View style={styles.controls}>{children}</View>;
+}
 
 export function MapButton({
   icon,

@@ -84,10 +84,14 @@ function GuidanceSummary({
   }
   return (
     <>
-      <Column accessible>
-        <DistanceText $align="center">{formatDistance(distanceM)}</DistanceText>
-        <RowTitle $align="center">{`${t(`map.directions.${getCompassPoint(bearingDegrees)}`)} (${bearingDegrees}°)`}</RowTitle>
-      </Column>
+      {status !== 'impreciseGps' && (
+        <Column accessible>
+          <DistanceText $align="center">
+            {formatDistance(distanceM)}
+          </DistanceText>
+          <RowTitle $align="center">{`${t(`map.directions.${getCompassPoint(bearingDegrees)}`)} (${bearingDegrees}°)`}</RowTitle>
+        </Column>
+      )}
       {status !== 'approaching' && (
         <Notice
           severity="warning"
@@ -117,7 +121,9 @@ export function NestGuidancePanel({
 
   const guidance = location && computeNestGuidance(location, nestLocation);
   const hasArrived = guidance?.status === 'arrived';
-  const isGuiding = guidance !== null && !hasArrived;
+  // Inside the GPS's own error, a distance and a bearing are noise.
+  const isWaitingForGps = !guidance || guidance.status === 'impreciseGps';
+  const isGuiding = !isWaitingForGps && !hasArrived;
   const courseDegrees = isGuiding && course ? course.bearingDegrees : null;
   return (
     <>
@@ -127,7 +133,7 @@ export function NestGuidancePanel({
         {hasArrived && (
           <Icon icon={ICON_BY_TYPE.nest} color="success" size={88} />
         )}
-        {!guidance && (
+        {isWaitingForGps && (
           <ActivityIndicator aria-hidden size="large" color={colors.primary} />
         )}
       </NestDial>
