@@ -1,6 +1,7 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FIELDS_BY_TYPE} from '../../models/fields';
+import {parseFieldInput} from '../../models/form-fields';
 import {
   identifyTrack,
   type TrackMeasurement,

@@ -9,7 +9,6 @@ import {
   fillShape,
   restrictLayers,
   drawSpeckles,
-  SHADOW_COLOR,
   type Layer,
   type RandomSource,
 } from './layers';
