@@ -31,7 +31,7 @@ import type {ServiceDependencies} from './dependencies';
 
 export type Authentication = z.infer<typeof authenticationSchema>;
 
-export interface Authorization {
+interface Authorization {
   getToken(): Promise<string>;
   /** Once aborted, every request rejects, including one whose response has arrived. */
   signal?: AbortSignal;

@@ -22,6 +22,7 @@ export interface DeviceData {
     initialInput?: ObservationInput,
   ): Promise<void>;
   deleteObservation(currentEmail: string | null, id: string): Promise<void>;
+  registerForm(currentEmail: string | null, observationId: string): void;
   saveForm(
     currentEmail: string | null,
     form: StoredForm['form'],
@@ -45,6 +46,7 @@ export async function openDeviceData(
   );
   const records = new ObservationStorage(dependencies, storedKeys);
   const forms = new FormStorage(keyValueStorage);
+  const formOwnersById = new Map<string, string | null>();
   await Promise.all([records.loadNewestRecords(), forms.loadForms(storedKeys)]);
 
   function removeUnlistedPhotos(photoIds: string[]): Promise<void> {
@@ -66,6 +68,7 @@ export async function openDeviceData(
     return (
       records.getRecord(id)?.ownerEmail ??
       forms.findForm(({form}) => form.observationId === id)?.ownerEmail ??
+      formOwnersById.get(id) ??
       currentEmail
     );
   }
@@ -111,6 +114,10 @@ export async function openDeviceData(
         ),
       );
       await photoRemoval;
+    },
+
+    registerForm(currentEmail, id) {
+      formOwnersById.set(id, resolveOwner(id, currentEmail));
     },
 
     saveForm: (currentEmail, form) =>

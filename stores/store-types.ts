@@ -110,6 +110,8 @@ export interface UnfinishedFormState {
   unfinishedForm: UnfinishedForm | null;
   /** The current user's form for `observationId`, even if it is not the latest. */
   findForm(observationId: string): UnfinishedForm | null;
+  /** Call when a form opens: it stays with the current account if the session then ends. */
+  registerForm(observationId: string): void;
   persistForm(form: UnfinishedForm): Promise<void>;
   /**
    * Removes the form with `observationId`, by default `unfinishedForm`, and the

@@ -20,6 +20,8 @@ export function createUnfinishedFormStore(
   const store = createStore<UnfinishedFormState>(() => ({
     unfinishedForm: findVisibleForm(),
     findForm: findVisibleForm,
+    registerForm: observationId =>
+      deviceData.registerForm(sessions.currentEmail, observationId),
     persistForm: form => deviceData.saveForm(sessions.currentEmail, form),
     async clearForm(observationId = findVisibleForm()?.observationId) {
       if (observationId !== undefined) {

@@ -23,7 +23,7 @@ AR1EoEtV/DGFJzTZ20uZ8vXdII+x8PyfbC6fg5l6kdmvAgMBAAE=
 -----END PUBLIC KEY-----
 `;
 
-export interface LocationKeys {
+interface LocationKeys {
   publicKeyPem: string;
   privateKeyPem: string;
 }

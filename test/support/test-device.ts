@@ -23,7 +23,7 @@ import {
 import {createTestHttpAdapter} from './test-http-adapter';
 
 /** `forwardRequest` delivers the request to the server. A rejection is a network error. */
-export type RequestHandler = (
+type RequestHandler = (
   forwardRequest: () => Promise<TestResponse>,
   request: TestRequest,
 ) => Promise<TestResponse>;
@@ -65,7 +65,7 @@ export function createObservationInput(
   } as ObservationInput;
 }
 
-export function createDeferred<Value = void>() {
+function createDeferred<Value = void>() {
   let resolve: (value: Value | PromiseLike<Value>) => void = () => {};
   const promise = new Promise<Value>(resolvePromise => {
     resolve = resolvePromise;

@@ -183,6 +183,19 @@ describe('the unfinished form', () => {
     expect(device.form.unfinishedForm).toEqual(form);
   });
 
+  test('that is unchanged at a 401 still saves to its account', async () => {
+    const {device} = await createSignedInDevice();
+    const id = device.dependencies.crypto.randomUUID();
+    device.form.registerForm(id);
+    await expireSession(device);
+    await device.saveObservation({id});
+    await device.signIn(await server.createAccount());
+    expect(device.observations).toMatchObject({
+      observationList: [],
+      hiddenUnsentCount: 1,
+    });
+  });
+
   test('and a record saved from it stay with their account after a 401', async () => {
     const {device, email} = await createSignedInDevice();
     const {form, photo} = await persistForm(device);

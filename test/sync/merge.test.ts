@@ -77,11 +77,11 @@ describe('two phones', () => {
     await editAndSync(second, id, {photos, location: MOVED_LOCATION});
     const [{locEncrypted}] = await server.listObservations(email);
     await editAndSync(first, id, {notes: 'edited'});
-    await second.sync.syncNow();
     const expected = {photos, notes: 'edited', regionCode: 'S17W152'};
     expect(await server.listObservations(email)).toMatchObject([
       {...expected, locEncrypted},
     ]);
+    await second.sync.syncNow();
     expect(first.getObservation(id)).toMatchObject({
       ...expected,
       location: null,
