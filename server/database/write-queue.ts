@@ -1,5 +1,8 @@
 import type {Database, Transaction} from 'better-sqlite3';
 
+/** A batch of this many writes is committed without waiting for more. */
+const FULL_BATCH_SIZE = 32;
+
 interface PendingWrite {
   /** Runs the operation, and returns the callback that resolves its promise. */
   execute(): () => void;
@@ -7,7 +10,7 @@ interface PendingWrite {
 }
 
 /**
- * Group commit: the writes of one event loop iteration share a transaction and
+ * Group commit: the writes that arrive together share one transaction and
  * its fsync. A transaction never spans an `await`, so reads on the same
  * connection see only committed data.
  */
@@ -35,7 +38,7 @@ export class WriteQueue {
   commit<Result>(operation: () => Result): Promise<Result> {
     return new Promise((resolve, reject) => {
       if (this.pendingWrites.length === 0) {
-        setImmediate(() => this.flushWrites());
+        this.scheduleFlush(0);
       }
       this.pendingWrites.push({
         execute: () => {
@@ -44,6 +47,18 @@ export class WriteQueue {
         },
         reject,
       });
+    });
+  }
+
+  /** Flushes after the first event loop iteration that adds no write. */
+  private scheduleFlush(previousWriteCount: number): void {
+    setImmediate(() => {
+      const writeCount = this.pendingWrites.length;
+      if (writeCount > previousWriteCount && writeCount < FULL_BATCH_SIZE) {
+        this.scheduleFlush(writeCount);
+      } else {
+        this.flushWrites();
+      }
     });
   }
 

@@ -1,7 +1,7 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify, {LogController} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type {z} from 'zod';
 import {MAX_JSON_BODY_BYTES} from '../../models/limits';
 import {parseRequestInput} from '../../models/request-validation';
@@ -32,6 +32,28 @@ function configureSchemas(app: ApiServer): void {
   app.setSerializerCompiler(() => data => JSON.stringify(data));
 }
 
+function addSecurityHeaders(app: ApiServer): void {
+  const setHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
+    },
+    // These apply only to HTML documents, and would cost bytes on a weak link.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    setHeaders(request.raw, reply.raw, () => done());
+  });
+}
+
 function addConnectionHooks(app: ApiServer): void {
   let isClosing = false;
   app.addHook('preClose', async () => {
@@ -45,7 +67,6 @@ function addConnectionHooks(app: ApiServer): void {
     done();
   });
   app.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header('cache-control', 'no-store');
     // A connection that turns idle during shutdown would otherwise stay open.
     if (isClosing) {
       reply.header('connection', 'close');
@@ -63,6 +84,8 @@ export async function createApp(
     logger: createLoggerOptions(logStream),
     // An access log's timestamps would link sign-ins to the records that follow.
     logController: new LogController({disableRequestLogging: true}),
+    // No line carries a request id, which would count the unlogged requests.
+    childLoggerFactory: logger => logger,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy:
@@ -79,12 +102,7 @@ export async function createApp(
   app.removeContentTypeParser('text/plain');
   configureSchemas(app);
   addConnectionHooks(app);
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
-    },
-  });
+  addSecurityHeaders(app);
   await app.register(rateLimit, {global: false});
   await registerOpenApi(app);
   return app;

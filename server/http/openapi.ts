@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import {
-  createJsonSchemaTransform,
-  createJsonSchemaTransformObject,
+  jsonSchemaTransform,
+  jsonSchemaTransformObject,
 } from 'fastify-type-provider-zod';
 import {z} from 'zod';
 import {
@@ -12,6 +12,9 @@ import {
 import {storedObservationSchema} from '../../models/observation-api';
 import {version} from '../package.json';
 import type {ApiServer} from './types';
+
+z.globalRegistry.add(errorResponseSchema, {id: 'ErrorResponse'});
+z.globalRegistry.add(storedObservationSchema, {id: 'StoredObservation'});
 
 export const noContentSchema = z.undefined().describe('No content');
 
@@ -34,9 +37,6 @@ export function describeRefusals(...codes: ApiErrorCode[]): object {
 
 /** Makes `app.swagger()` describe the routes registered later. It adds no route. */
 export async function registerOpenApi(app: ApiServer): Promise<void> {
-  const schemaRegistry = z.registry<{id?: string}>();
-  schemaRegistry.add(errorResponseSchema, {id: 'ErrorResponse'});
-  schemaRegistry.add(storedObservationSchema, {id: 'StoredObservation'});
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
@@ -51,7 +51,7 @@ export async function registerOpenApi(app: ApiServer): Promise<void> {
       },
       security: [{bearerToken: []}],
     },
-    transform: createJsonSchemaTransform({schemaRegistry}),
-    transformObject: createJsonSchemaTransformObject({schemaRegistry}),
+    transform: jsonSchemaTransform,
+    transformObject: jsonSchemaTransformObject,
   });
 }

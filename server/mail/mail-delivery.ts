@@ -46,13 +46,13 @@ async function sendMail(
   });
 }
 
-/** A 5xx reply to RCPT TO means that the mailbox does not exist. */
+/**
+ * Only the status codes 5.1.1 to 5.1.3 blame the address. Another 5xx reply, such
+ * as a denied relay, can end when the operator corrects `SMTP_URL`.
+ */
 function isRecipientRejected(error: unknown): boolean {
-  const {command, responseCode = 0} = error as {
-    command?: string;
-    responseCode?: number;
-  };
-  return command === 'RCPT TO' && responseCode >= 500;
+  const {response = ''} = error as {response?: string};
+  return /^5\d\d[ -]5\.1\.[1-3]\b/.test(response);
 }
 
 /** Returns false if the entry must be retried. */

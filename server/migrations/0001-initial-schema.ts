@@ -32,8 +32,7 @@ CREATE TRIGGER ${table}_after_update AFTER UPDATE OF document_id ON ${table} ${t
 
 /**
  * The account tables and the dataset tables share no key. They also keep no
- * time of activity, and `users` and `owners` are WITHOUT ROWID, because a
- * timestamp or an insertion order would correlate the two groups.
+ * time of a sign-in or an upload, which would correlate the two groups.
  */
 export const INITIAL_SCHEMA = `
 CREATE TABLE metadata (

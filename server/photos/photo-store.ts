@@ -1,5 +1,13 @@
 import {randomBytes} from 'node:crypto';
-import {mkdir, open, readdir, readFile, rm, writeFile} from 'node:fs/promises';
+import {
+  mkdir,
+  open,
+  opendir,
+  readdir,
+  readFile,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import path from 'node:path';
 import {getPhotoDirectory, getPhotoPath} from '../data-directory';
 
@@ -74,10 +82,10 @@ export class PhotoStore {
     for (const shardName of entryNames.filter(name =>
       SHARD_NAME_PATTERN.test(name),
     )) {
-      for (const fileName of await readdir(
+      for await (const file of await opendir(
         path.join(rootDirectory, shardName),
       )) {
-        const remoteKey = FILE_NAME_PATTERN.exec(fileName)?.[1];
+        const remoteKey = FILE_NAME_PATTERN.exec(file.name)?.[1];
         if (remoteKey && !this.uncommittedKeys.has(remoteKey)) {
           yield remoteKey;
         }

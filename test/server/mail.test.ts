@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import {SMTPServer} from 'smtp-server';
 import {DAY_MS, HOUR_MS} from '../../server/time';
 import {fastPasswordHasher, startTestServer} from '../support/test-server';
 import {
@@ -116,3 +118,37 @@ test("a user's text reaches no header, recipient or body", async () => {
     (await requestReset({email: `${user.email},other@example.org`})).status,
   ).toBe(422);
 });
+
+test.each([
+  ['5.1.1 Unknown user', 0],
+  ['5.7.1 Relay access denied', 1],
+])(
+  'after the SMTP reply "550 %s", keeps %i mail queued and logs no address',
+  async (reply, expectedCount) => {
+    const smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      onRcptTo: ({address}, _session, callback) =>
+        callback(new Error(`${reply} <${address}>`)),
+    });
+    const listener = smtpServer.listen(0, '127.0.0.1');
+    await once(listener, 'listening');
+    await server.restart({
+      SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+    });
+    const user = await signUpUser(server);
+
+    await requestReset(user);
+    await server.app.mailJob.run();
+    await server.restart();
+    await new Promise(resolve => smtpServer.close(resolve));
+
+    expect(
+      server.queryDatabase(
+        'SELECT * FROM mail_outbox WHERE user_id = ?',
+        user.userId,
+      ),
+    ).toHaveLength(expectedCount);
+    expect(server.logLines.join('')).not.toContain(user.email);
+  },
+);

@@ -222,3 +222,17 @@ test('logs name the route of a refusal, but no address, account, token or record
     [],
   );
 });
+
+test('a photo is served with headers that forbid caching and content sniffing', async () => {
+  const {headers} = await user.sendRequest(
+    'GET',
+    `/photos/${record.remoteKey}`,
+  );
+
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-type': 'image/jpeg',
+    'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+    'x-content-type-options': 'nosniff',
+  });
+});
