@@ -68,7 +68,7 @@ function createScute(region: Shape): Scute {
     height,
   } = measureBounds(region);
   return {
-    shape: insetShape(region, 1.3, 2.5),
+    shape: insetShape(region, 1.7, 2.5),
     growthCenter: [
       x - Math.sign(Math.round(x)) * width * 0.2,
       y + height * (Math.round(x) === 0 ? 0.28 : 0.12),

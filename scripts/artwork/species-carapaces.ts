@@ -57,7 +57,7 @@ export const CARAPACE_BY_SPECIES: Record<
       base: '#72301a',
       center: '#ad5a28',
       marginal: '#a8662c',
-      seam: '#3a180c',
+      seam: '#260f07',
     },
     streaks: [
       {color: '#d68c42', opacity: 0.26, count: 16, width: 10, length: 0.65},
@@ -114,7 +114,7 @@ export const CARAPACE_BY_SPECIES: Record<
       base: '#5a5c3e',
       center: '#87875a',
       marginal: '#7a7a54',
-      seam: '#2a3118',
+      seam: '#1a1f0e',
     },
     streaks: [
       {color: '#a4ab68', opacity: 0.18, count: 14, width: 13, length: 0.4},
@@ -141,7 +141,7 @@ export const CARAPACE_BY_SPECIES: Record<
       base: '#6f7b77',
       center: '#9ca7a0',
       marginal: '#939c92',
-      seam: '#3a4442',
+      seam: '#222a29',
     },
     streaks: [
       {color: '#c2c9be', opacity: 0.16, count: 14, width: 14, length: 0.35},
@@ -168,7 +168,7 @@ export const CARAPACE_BY_SPECIES: Record<
       base: '#88866a',
       center: '#a19e7e',
       marginal: '#b3ab86',
-      seam: '#504e39',
+      seam: '#383626',
     },
     streaks: [
       {color: '#c4c09c', opacity: 0.14, count: 12, width: 16, length: 0.4},
