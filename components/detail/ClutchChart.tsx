@@ -41,7 +41,8 @@ const Swatch = styled.View<{$name: ClutchFieldName}>`
 
 const Segment = styled(Swatch)<{$count: number}>`
   flex-grow: ${({$count}) => $count};
-  width: 3px;
+  flex-basis: 0px;
+  min-width: 5px;
   height: 32px;
 `;
 

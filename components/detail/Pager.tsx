@@ -37,6 +37,7 @@ export function Pager({
   const [revealedOffset, setRevealedOffset] = useState(0);
   const swiperRef = useRef<SwiperFlatList>(null);
   const scrolledIndexRef = useRef(index);
+  const hasReachedIndexRef = useRef(index === 0);
 
   useEffect(() => {
     if (scrolledIndexRef.current !== index) {
@@ -53,6 +54,11 @@ export function Pager({
       Math.max(nativeEvent.contentOffset.x / width, 0),
       pageIds.length - 1,
     );
+    // A scroll view can report offset 0 before it applies the initial index.
+    hasReachedIndexRef.current ||= Math.abs(position - index) < 1;
+    if (!hasReachedIndexRef.current) {
+      return;
+    }
     const nearestIndex = Math.round(position);
     const displacement = position - nearestIndex;
     scrolledIndexRef.current = nearestIndex;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Svg, {Circle, Rect} from 'react-native-svg';
+import Svg, {Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {type CalendarDate, countDaysBetween} from '../../models/calendar-date';
 import type {NestProgress} from '../../models/nest-stage';
@@ -22,10 +22,7 @@ interface NestStagePanelProps {
   today: CalendarDate;
 }
 
-/** Leaves room for the marker at both ends of the bar. */
-const BAR_MARGIN_PCT = 3;
-
-/** The days from laying to excavation, with the hatch window as a band and today as a dot. */
+/** The days from laying to excavation, with the hatch window as a band and the elapsed days filled. */
 function IncubationBar({
   progress,
   laidOn,
@@ -33,13 +30,12 @@ function IncubationBar({
 }: NestStagePanelProps & {laidOn: CalendarDate}): ReactElement {
   const {colors} = useTheme();
   const {hatchWindow, excavationDate} = progress;
-  const dayWidthPct =
-    (100 - 2 * BAR_MARGIN_PCT) / countDaysBetween(laidOn, excavationDate);
+  const dayWidthPct = 100 / countDaysBetween(laidOn, excavationDate);
   const computeSpan = (
     startDate: CalendarDate,
     endDate: CalendarDate,
   ): {x: string; width: string} => ({
-    x: `${BAR_MARGIN_PCT + countDaysBetween(laidOn, startDate) * dayWidthPct}%`,
+    x: `${countDaysBetween(laidOn, startDate) * dayWidthPct}%`,
     width: `${countDaysBetween(startDate, endDate) * dayWidthPct}%`,
   });
   return (
@@ -50,7 +46,7 @@ function IncubationBar({
         height={18}
         rx={4}
         fill={colors.sand}
-        stroke={colors.sandShade}
+        stroke={colors.outline}
       />
       <Rect
         {...computeSpan(laidOn, excavationDate)}
@@ -60,15 +56,9 @@ function IncubationBar({
       />
       <Rect
         {...computeSpan(laidOn, today)}
-        y={7}
-        height={6}
-        rx={3}
-        fill={colors.primary}
-      />
-      <Circle
-        cx={computeSpan(today, today).x}
-        cy={10}
-        r={7}
+        y={6}
+        height={8}
+        rx={2}
         fill={colors.primary}
       />
     </Svg>

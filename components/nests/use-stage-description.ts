@@ -38,20 +38,22 @@ export function useStageDescription({
 }: NestProgress): StageDescription {
   const {t} = useTranslation();
   const {formatDayAndMonth} = useFormatters();
+  const formatDay = (date: string): string =>
+    formatDayAndMonth(date).replace(/ /g, '\u00A0');
 
   function formatSchedule(): string | null {
     if (emergenceDate) {
       return t('nests.schedule.emerged', {
-        date: formatDayAndMonth(emergenceDate),
+        date: formatDay(emergenceDate),
       });
     }
-    const endDate = formatDayAndMonth(hatchWindow.endDate);
+    const endDate = formatDay(hatchWindow.endDate);
     switch (stage) {
       case 'incubating':
       case 'due':
         return hatchWindow.startDate
           ? t('nests.schedule.window', {
-              startDate: formatDayAndMonth(hatchWindow.startDate),
+              startDate: formatDay(hatchWindow.startDate),
               endDate,
             })
           : t('nests.schedule.openWindow', {endDate});

@@ -5,17 +5,25 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 import {OBSERVATION_TYPES, type ObservationType} from '../../models/fields';
+import {memoizeByIdentity} from '../../models/memoize';
 import {DEFAULT_QUERY, EMPTY_FILTERS} from '../../models/observation-query';
 import {Row} from '../../stylesheets/layout';
 import {BORDER_RADIUS, PAGE_PADDING} from '../../stylesheets/metrics';
 import {RowTitle} from '../../stylesheets/typography';
+import {useObservations} from '../app-context';
 import {Chip} from '../generic/Chip';
 import {Icon} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
 import {ICON_BY_TYPE} from '../generic/type-icons';
+import {useCanExcavate} from '../nests/use-can-excavate';
 import {GroupingModal} from './GroupingModal';
 import {useGroupNameFormatter} from './use-group-name-formatter';
 import type {QueryControls} from './use-observation-query';
+
+const includesExcavation = memoizeByIdentity(
+  (observations: readonly {type: ObservationType}[]) =>
+    observations.some(({type}) => type === 'excavation'),
+);
 
 const Content = styled(Row)`
   padding: 0px ${PAGE_PADDING}px;
@@ -53,8 +61,16 @@ export function FilterBar({query, updateQuery}: QueryControls): ReactElement {
   const {t} = useTranslation();
   const formatGroupName = useGroupNameFormatter();
   const [isGroupingOpen, setIsGroupingOpen] = useState(false);
+  const canExcavate = useCanExcavate();
+  const hasExcavation = useObservations(state =>
+    includesExcavation(state.observationList),
+  );
   const {group, sortOrder} = query;
   const selectedType = group?.dimension === 'type' ? group.key : query.type;
+
+  const types = OBSERVATION_TYPES.filter(
+    type => type !== 'excavation' || canExcavate || hasExcavation,
+  );
 
   function selectType(type: ObservationType | null): void {
     updateQuery({type, group: group?.dimension === 'type' ? null : group});
@@ -93,7 +109,7 @@ export function FilterBar({query, updateQuery}: QueryControls): ReactElement {
               isSelected={selectedType === null}
               onPress={() => selectType(null)}
             />
-            {OBSERVATION_TYPES.map(type => (
+            {types.map(type => (
               <Chip
                 key={type}
                 icon={ICON_BY_TYPE[type]}

@@ -8,6 +8,13 @@ import {PAGE_PADDING} from '../../stylesheets/metrics';
 import {CaptionText, DisplayText, RowTitle} from '../../stylesheets/typography';
 import {useFormatters} from '../generic/use-formatters';
 
+const TOTAL_NAMES = [
+  'sightingCount',
+  'trackCount',
+  'nestCount',
+  'hatchlingCount',
+] as const;
+
 const Container = styled(Column)`
   padding: 20px ${PAGE_PADDING}px 28px;
 `;
@@ -27,12 +34,10 @@ export const ListTotals = memo(
     const {t} = useTranslation();
     const {formatNumber} = useFormatters();
     const totals = computeTotals(observations);
-    const entries = [
-      {label: t('statistics.labels.sightings'), value: totals.sightingCount},
-      {label: t('statistics.labels.tracks'), value: totals.trackCount},
-      {label: t('statistics.labels.nests'), value: totals.nestCount},
-      {label: t('statistics.labels.hatchlings'), value: totals.hatchlingCount},
-    ].filter(({value}) => value > 0);
+    const entries = TOTAL_NAMES.map(name => ({
+      label: t(`observations.totals.${name}`, {count: totals[name]}),
+      value: totals[name],
+    })).filter(({value}) => value > 0);
     const count = observations.length;
     return (
       <Container $gap={6}>

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Tag from 'lucide-react-native/icons/tag';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
 import {memoizeByIdentity} from '../../models/memoize';
 import {
@@ -35,6 +36,12 @@ const getTagIndex = memoizeByIdentity(buildTagIndex);
 
 const SightingButton = styled(Touchable)`
   justify-content: center;
+  border-top-width: ${StyleSheet.hairlineWidth}px;
+  border-top-color: ${({theme}) => theme.colors.divider};
+`;
+
+const SightingList = styled.View`
+  margin-top: 6px;
 `;
 
 function SightingRow({
@@ -124,13 +131,15 @@ export function TagHistory({
       icon={Tag}
       title={t('observations.tagHistory.title', {count: sightings.length})}>
       {growth && <GrowthSummary growth={growth} />}
-      {sightings.slice(0, MAX_ROW_COUNT).map(sighting => (
-        <SightingRow
-          key={sighting.id}
-          sighting={sighting}
-          onOpen={onOpenSighting}
-        />
-      ))}
+      <SightingList>
+        {sightings.slice(0, MAX_ROW_COUNT).map(sighting => (
+          <SightingRow
+            key={sighting.id}
+            sighting={sighting}
+            onOpen={onOpenSighting}
+          />
+        ))}
+      </SightingList>
     </Notice>
   );
 }

@@ -35,7 +35,6 @@ const MAX_COLUMN_HEIGHT = 110;
 const MIN_FRACTION = 0.02;
 
 const ColumnCount = styled(CaptionText)`
-  margin: 0px -4px;
   font-size: 11px;
 `;
 
@@ -86,7 +85,8 @@ function VerticalBar({label, countText, fraction}: BarProps): ReactElement {
       )}
       <Svg width="100%" height={height}>
         <Rect
-          width="100%"
+          x="8%"
+          width="84%"
           height={height}
           rx={2}
           fill={fraction > 0 ? colors.primary : colors.divider}
@@ -118,13 +118,7 @@ export function BarChart({
   return (
     <Column $gap={8}>
       <SectionTitle>{title}</SectionTitle>
-      {isVertical ? (
-        <Row $gap={4} $align="flex-end">
-          {barElements}
-        </Row>
-      ) : (
-        barElements
-      )}
+      {isVertical ? <Row $align="flex-end">{barElements}</Row> : barElements}
     </Column>
   );
 }

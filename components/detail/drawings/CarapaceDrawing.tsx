@@ -42,14 +42,14 @@ export function CarapaceDrawing({
         isMeasured
           ? {
               ...column,
-              y: 64,
+              y: 58,
               isKeyFigure: true,
               ...describeDetail(sighting, 'ccl_cm'),
             }
           : {...column, y: 74, ...describeDetail(sighting, 'behaviour')},
         {
           ...column,
-          y: isMeasured ? 130 : 120,
+          y: isMeasured ? 132 : 124,
           ...describeDetail(sighting, 'sizeClass'),
         },
       ]}>

@@ -58,9 +58,9 @@ const AnnotationLabel = styled(CaptionText)`
   line-height: 15px;
 `;
 
-const AnnotationValue = styled(RowTitle)<{$isKeyFigure?: boolean}>`
-  font-size: ${({$isKeyFigure}) => ($isKeyFigure ? 22 : 16)}px;
-  line-height: ${({$isKeyFigure}) => ($isKeyFigure ? 26 : 19)}px;
+const AnnotationValue = styled(RowTitle)<{$fontSize: number}>`
+  font-size: ${({$fontSize}) => $fontSize}px;
+  line-height: 26px;
 `;
 
 /** The number of dp in one canvas unit. */
@@ -79,12 +79,9 @@ export function DrawingCanvas({
   underlay,
   children,
 }: DrawingCanvasProps): ReactElement {
+  const scale = useCanvasScale();
   return (
-    <Frame
-      aria-hidden
-      testID="drawing"
-      $scale={useCanvasScale()}
-      $background={background}>
+    <Frame aria-hidden testID="drawing" $scale={scale} $background={background}>
       {underlay}
       <Layer>
         <Svg
@@ -112,9 +109,9 @@ export function DrawingCanvas({
               <AnnotationValue
                 $color="primary"
                 $align={align}
-                $isKeyFigure={isKeyFigure}
+                $fontSize={isKeyFigure ? Math.min(21 * scale, 24) : 16}
                 allowFontScaling={false}
-                numberOfLines={label ? 2 : 1}>
+                numberOfLines={1}>
                 {value}
               </AnnotationValue>
             </AnnotationBox>

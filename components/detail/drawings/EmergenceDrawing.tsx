@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Circle, G, Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import type {SummaryOfType} from '../../../models/observation-summary';
-import {useObservationText} from '../../observations/use-observation-text';
+import {EMPTY_VALUE_TEXT} from '../../../translation/field-text';
 import {DrawingCanvas} from './DrawingCanvas';
 import {
   Hatchling,
@@ -41,7 +41,6 @@ export function EmergenceDrawing({
 }): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {describeDetail} = useObservationText();
   const {countToSea, disoriented, lightPollution} = emergence.details;
   const placements = [
     ...SEAWARD_PLACEMENTS.slice(0, countToSea ?? undefined),
@@ -55,14 +54,14 @@ export function EmergenceDrawing({
         {
           ...row,
           x: 60,
-          ...describeDetail(emergence, 'countToSea'),
+          value: String(countToSea ?? EMPTY_VALUE_TEXT),
           label: t('detail.drawing.toSea'),
         },
         {
           ...row,
           x: 186,
           align: 'right',
-          ...describeDetail(emergence, 'disoriented'),
+          value: String(disoriented ?? EMPTY_VALUE_TEXT),
           label: t('detail.drawing.disoriented'),
         },
       ]}>

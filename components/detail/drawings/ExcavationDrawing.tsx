@@ -14,9 +14,9 @@ import {CHAMBER_CAPACITY, EggChamber} from './EggChamber';
 import {GuideLine, Hatchling, type Placement, SandGrains} from './shapes';
 
 const EMERGED_PLACEMENTS: readonly Placement[] = [
-  [158, 60, -20],
-  [140, 36, -55],
-  [118, 54, -75],
+  [166, 68, -15],
+  [146, 46, -50],
+  [118, 54, -80],
 ];
 
 export function ExcavationDrawing({
@@ -68,6 +68,11 @@ export function ExcavationDrawing({
         },
       ]}>
       <Path
+        d="M0 66C70 70 90 26 160 26S250 70 320 66V100H0z"
+        fill={colors.sand}
+        fillOpacity={0.6}
+      />
+      <Path
         d="M-1 82H321V201H-1z"
         fill={colors.sand}
         stroke={colors.sandShade}
@@ -76,7 +81,7 @@ export function ExcavationDrawing({
       <EggChamber
         x={160}
         y={82}
-        isDugOpen
+        isDugOpen={false}
         wholeEggCount={wholeEggCount}
         brokenEggCount={drawnEggCount - wholeEggCount}
       />
@@ -88,11 +93,11 @@ export function ExcavationDrawing({
       {remainingCount > 0 && (
         <>
           <Hatchling placement={[160, 116, 10]} />
-          <GuideLine pathData="M168 106L214 44H264" />
+          <GuideLine pathData="M168 106L214 40H280" />
         </>
       )}
-      {counts.hatchedShells > 0 && <GuideLine pathData="M58 171H88L132 140" />}
-      {unhatchedCount > 0 && <GuideLine pathData="M258 171H222L180 178" />}
+      {counts.hatchedShells > 0 && <GuideLine pathData="M50 169H88L132 140" />}
+      {unhatchedCount > 0 && <GuideLine pathData="M270 169H222L180 178" />}
     </DrawingCanvas>
   );
 }

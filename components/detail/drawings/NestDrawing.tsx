@@ -47,7 +47,7 @@ export function NestDrawing({
           ...describeDetail(nest, 'distanceToSeaM'),
         },
         {x: 14, y: 148, width: 150, ...describeDetail(nest, 'status')},
-        {x: 234, y: 22, width: 76, align: 'center', value: markerCode},
+        {x: 234, y: 18, width: 76, align: 'center', value: markerCode},
       ]}>
       <Path
         d="M0 102q8-5 16 0t16 0 16 0 16 0v30H0z"
@@ -77,9 +77,9 @@ export function NestDrawing({
       {markerCode ? (
         <Rect
           x={231}
-          y={17}
+          y={16}
           width={82}
-          height={29}
+          height={30}
           rx={3}
           fill={colors.background}
           stroke={colors.outline}

@@ -53,16 +53,16 @@ const FOOTPRINT_PATH_BY_PREDATOR: Record<
 };
 
 const FOOTPRINT_PLACEMENTS: readonly Placement[] = [
-  [82, 16, 140],
-  [84, 50, 130],
-  [120, 50, 118],
-  [136, 82, 104],
-  [170, 64, 94],
-  [196, 88, 86],
-  [226, 60, 76],
-  [260, 72, 66],
-  [278, 38, 56],
-  [312, 38, 48],
+  [78, 28, 130],
+  [86, 62, 122],
+  [120, 56, 112],
+  [138, 86, 102],
+  [170, 68, 94],
+  [196, 92, 86],
+  [224, 66, 76],
+  [256, 78, 66],
+  [270, 44, 56],
+  [300, 42, 48],
 ];
 /** The footprints that precede the nest. */
 const APPROACH_FOOTPRINT_COUNT = 6;

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import type {SummaryOfType} from '../../../models/observation-summary';
+import {EMPTY_VALUE_TEXT} from '../../../translation/field-text';
 import {useObservationText} from '../../observations/use-observation-text';
 import {CANVAS_WIDTH, DrawingCanvas} from './DrawingCanvas';
 import {DimensionLine, GuideLine, SandGrains, Shoreline} from './shapes';
@@ -23,7 +24,7 @@ export function TrackDrawing({
   const {colors} = useTheme();
   const {describeDetail} = useObservationText();
   const isSymmetric = track.details.pattern === 'symmetric';
-  const isMeasured = track.details.widthCm !== null;
+  const {label, value} = describeDetail(track, 'widthCm');
   const topY = MIDLINE_Y - HALF_WIDTH;
   const bottomY = MIDLINE_Y + HALF_WIDTH;
   return (
@@ -34,8 +35,9 @@ export function TrackDrawing({
           x: 60,
           y: 142,
           width: 130,
-          isKeyFigure: isMeasured,
-          ...describeDetail(track, isMeasured ? 'widthCm' : 'outcome'),
+          isKeyFigure: true,
+          label,
+          value: value ?? EMPTY_VALUE_TEXT,
         },
         {
           x: 196,
@@ -72,7 +74,7 @@ export function TrackDrawing({
         </G>
       ))}
       <Shoreline />
-      {isMeasured && (
+      {value !== null && (
         <>
           <GuideLine
             pathData={`M58 ${topY}h70M58 ${bottomY}h70M${DIMENSION_X} ${bottomY}v18`}

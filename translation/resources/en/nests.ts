@@ -14,7 +14,7 @@ export const nests = {
   schedule: {
     window: 'Hatch window: {{startDate}} to {{endDate}}',
     openWindow: 'Lay date unknown: could hatch any day until {{endDate}}',
-    closedWindow: 'No emergence logged; the hatch window closed on {{endDate}}',
+    closedWindow: 'Hatch window closed on {{endDate}}',
     emerged: 'First emergence on {{date}}',
   },
   advice: {

@@ -54,11 +54,21 @@ export const observations = {
     action: 'Show all observations',
   },
   tagHistory: {
-    title_one: 'You have seen this turtle before',
-    title_other: 'You have seen this turtle {{count}} times before',
+    title_one: '{{count}} earlier sighting of this turtle',
+    title_other: '{{count}} earlier sightings of this turtle',
     growth: 'Its shell has grown {{change}} cm since {{date}}.',
     growthWithRate:
       'Its shell has grown {{change}} cm since {{date}}, about {{rate}} cm a year.',
     noGrowth: 'No growth measured since {{date}}.',
+  },
+  totals: {
+    sightingCount_one: 'turtle sighting',
+    sightingCount_other: 'turtle sightings',
+    trackCount_one: 'track',
+    trackCount_other: 'tracks',
+    nestCount_one: 'nest',
+    nestCount_other: 'nests',
+    hatchlingCount_one: 'hatchling to sea',
+    hatchlingCount_other: 'hatchlings to sea',
   },
 };

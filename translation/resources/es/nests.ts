@@ -17,8 +17,7 @@ export const nests: typeof english = {
     window: 'Eclosión prevista del {{startDate}} al {{endDate}}',
     openWindow:
       'Fecha de puesta desconocida: puede eclosionar hasta el {{endDate}}',
-    closedWindow:
-      'Sin emergencia registrada; la eclosión se esperaba hasta el {{endDate}}',
+    closedWindow: 'Debía eclosionar a más tardar el {{endDate}}',
     emerged: 'Primera emergencia el {{date}}',
   },
   advice: {

@@ -56,11 +56,21 @@ export const observations: typeof english = {
     action: 'Mostrar todas',
   },
   tagHistory: {
-    title_one: 'Ya has visto esta tortuga',
-    title_other: 'Ya has visto esta tortuga {{count}} veces',
+    title_one: 'Tortuga ya vista {{count}} vez',
+    title_other: 'Tortuga ya vista {{count}} veces',
     growth: 'Su caparazón ha crecido {{change}} cm desde el {{date}}.',
     growthWithRate:
       'Su caparazón ha crecido {{change}} cm desde el {{date}}, unos {{rate}} cm al año.',
     noGrowth: 'No se ha medido crecimiento desde el {{date}}.',
+  },
+  totals: {
+    sightingCount_one: 'tortuga vista',
+    sightingCount_other: 'tortugas vistas',
+    trackCount_one: 'rastro',
+    trackCount_other: 'rastros',
+    nestCount_one: 'nido',
+    nestCount_other: 'nidos',
+    hatchlingCount_one: 'cría al mar',
+    hatchlingCount_other: 'crías al mar',
   },
 };

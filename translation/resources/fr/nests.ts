@@ -6,7 +6,7 @@ export const nests: typeof english = {
   attentionTitle: 'Nids à surveiller',
   stages: {
     incubating: 'En incubation',
-    due: 'Éclosion attendue',
+    due: 'À terme',
     overdue: 'En retard',
     emerged: 'Éclos',
     ready_to_excavate: 'Prêt à excaver',
@@ -17,8 +17,7 @@ export const nests: typeof english = {
     window: 'Éclosion prévue du {{startDate}} au {{endDate}}',
     openWindow:
       'Date de ponte inconnue : éclosion possible jusqu’au {{endDate}}',
-    closedWindow:
-      'Aucune émergence notée ; l’éclosion était prévue jusqu’au {{endDate}}',
+    closedWindow: 'Devait éclore au plus tard le {{endDate}}',
     emerged: 'Première émergence le {{date}}',
   },
   advice: {

@@ -56,11 +56,21 @@ export const observations: typeof english = {
     action: 'Tout afficher',
   },
   tagHistory: {
-    title_one: 'Vous avez déjà vu cette tortue',
-    title_other: 'Vous avez déjà vu cette tortue {{count}} fois',
+    title_one: 'Tortue déjà vue {{count}} fois',
+    title_other: 'Tortue déjà vue {{count}} fois',
     growth: 'Sa carapace a grandi de {{change}} cm depuis le {{date}}.',
     growthWithRate:
       'Sa carapace a grandi de {{change}} cm depuis le {{date}}, soit environ {{rate}} cm par an.',
     noGrowth: 'Aucune croissance mesurée depuis le {{date}}.',
+  },
+  totals: {
+    sightingCount_one: 'tortue observée',
+    sightingCount_other: 'tortues observées',
+    trackCount_one: 'trace',
+    trackCount_other: 'traces',
+    nestCount_one: 'nid',
+    nestCount_other: 'nids',
+    hatchlingCount_one: 'nouveau-né à la mer',
+    hatchlingCount_other: 'nouveau-nés à la mer',
   },
 };

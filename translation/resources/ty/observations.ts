@@ -19,4 +19,14 @@ export const observations: PartialTranslation<typeof english> = {
     },
     all: 'Ato’a',
   },
+  totals: {
+    sightingCount_one: 'honu',
+    sightingCount_other: 'honu',
+    trackCount_one: 'tapua’e',
+    trackCount_other: 'tapua’e',
+    nestCount_one: '’ōfa’ara’a',
+    nestCount_other: '’ōfa’ara’a',
+    hatchlingCount_one: 'fanau’a honu',
+    hatchlingCount_other: 'fanau’a honu',
+  },
 };
