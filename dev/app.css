@@ -17,9 +17,10 @@ body,
   font-family: 'SourceSans3-Regular';
 }
 
-/* A phone draws no scrollbar gutter, and no focus ring around a text field. */
+/* A native app has no scrollbar gutter, page zoom or focus ring on a text field. */
 * {
   scrollbar-width: none;
+  touch-action: pan-x pan-y;
 }
 
 input,
@@ -40,19 +41,17 @@ textarea {
 }
 
 /* The browser's own calendar and selection color cannot be made red. */
-.date-time-input[data-theme='night'] {
-  &::-webkit-calendar-picker-indicator {
-    display: none;
-  }
+[data-theme='night']::-webkit-calendar-picker-indicator {
+  display: none;
+}
 
-  &::-webkit-datetime-edit-year-field:focus,
-  &::-webkit-datetime-edit-month-field:focus,
-  &::-webkit-datetime-edit-day-field:focus,
-  &::-webkit-datetime-edit-hour-field:focus,
-  &::-webkit-datetime-edit-minute-field:focus,
-  &::-webkit-datetime-edit-ampm-field:focus {
-    background: none;
-    color: inherit;
-    text-decoration: underline;
-  }
+[data-theme='night']::-webkit-datetime-edit-year-field:focus,
+[data-theme='night']::-webkit-datetime-edit-month-field:focus,
+[data-theme='night']::-webkit-datetime-edit-day-field:focus,
+[data-theme='night']::-webkit-datetime-edit-hour-field:focus,
+[data-theme='night']::-webkit-datetime-edit-minute-field:focus,
+[data-theme='night']::-webkit-datetime-edit-ampm-field:focus {
+  background: none;
+  color: inherit;
+  text-decoration: underline;
 }

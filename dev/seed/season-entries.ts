@@ -22,7 +22,7 @@ const OPUNOHU_PASS = {latitude: -17.48712, longitude: -149.86034};
 const TIAHURA_LAGOON = {latitude: -17.48655, longitude: -149.90412};
 const TEMAE_LAGOON = {latitude: -17.50121, longitude: -149.75893};
 const PUNAAUIA_REEF = {latitude: -17.60874, longitude: -149.62139};
-const TIPUTA_PASS = {latitude: -14.97193, longitude: -147.62871};
+const VAIARE_PASS = {latitude: -17.52893, longitude: -149.76271};
 
 const RESIDENT_TURTLE_TAGS = 'PF2041, PF2042';
 
@@ -283,7 +283,7 @@ export const UNLINKED_ENTRIES: SeasonEntry[] = [
     daysAgo: 83,
     time: '14:30',
     speciesCode: 'Ei',
-    location: TIPUTA_PASS,
+    location: VAIARE_PASS,
     locAccuracyM: 12,
     photoScenes: ['hawksbill'],
     details: {

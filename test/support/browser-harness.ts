@@ -99,7 +99,7 @@ export async function startBrowserHarness(serverOptions?: TestServerOptions) {
       options.account ?? (options.role && (await createAccount(options.role)));
     const {seed, observations} = createDeviceSeed(options, account);
     const previewServer = await startPreviewServer(
-      server.url,
+      server,
       {
         locationPublicKeyPem: TEST_PUBLIC_KEY_PEM,
         mapTileUrl: null,
@@ -115,7 +115,8 @@ export async function startBrowserHarness(serverOptions?: TestServerOptions) {
       options.theme === 'dark' ? 'dark' : 'light',
       options,
     );
-    return {...device, account, observations};
+    const {getSentBytes} = previewServer;
+    return {...device, account, observations, getSentBytes};
   }
 
   async function closeApps() {

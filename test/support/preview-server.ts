@@ -5,10 +5,11 @@ import sirv from 'sirv';
 import {createJsonMiddleware} from '../../dev/preview-middleware';
 import {PREVIEW_ROUTES, type PreviewConfig} from '../../dev/preview-routes';
 import type {DeviceSeed} from '../../dev/seed/seed-types';
+import type {TestServer} from './test-server';
 
-/** Serves the built app for one device, and proxies its API requests to `apiUrl`. */
+/** Serves the built app for one device, and proxies its API requests to `apiServer`. */
 export async function startPreviewServer(
-  apiUrl: string,
+  apiServer: TestServer,
   config: PreviewConfig,
   seed: DeviceSeed,
 ) {
@@ -16,7 +17,9 @@ export async function startPreviewServer(
   const serveJson = createJsonMiddleware({
     [PREVIEW_ROUTES.config]: () => config,
     [PREVIEW_ROUTES.seed]: () => seed,
+    [PREVIEW_ROUTES.inbox]: () => apiServer.inbox.mails,
   });
+  const sentChunks: Buffer[] = [];
   const server = http.createServer((request, response) => {
     const {url = '', method, headers} = request;
     if (!url.startsWith(`${PREVIEW_ROUTES.api}/`)) {
@@ -24,7 +27,7 @@ export async function startPreviewServer(
       return;
     }
     const apiRequest = http.request(
-      apiUrl + url.slice(PREVIEW_ROUTES.api.length),
+      apiServer.url + url.slice(PREVIEW_ROUTES.api.length),
       {method, headers},
       apiResponse =>
         apiResponse.pipe(
@@ -34,11 +37,15 @@ export async function startPreviewServer(
           ),
         ),
     );
+    sentChunks.push(Buffer.from(JSON.stringify({url, headers})));
+    request.on('data', chunk => sentChunks.push(chunk));
     request.pipe(apiRequest.on('error', () => response.destroy()));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    /** The URL, headers and body of every API request so far. */
+    getSentBytes: () => Buffer.concat(sentChunks),
     close: () => server.close().closeAllConnections(),
   };
 }
