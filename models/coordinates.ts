@@ -17,10 +17,7 @@ import {
 } from './coordinate-references';
 import {normalizeCharacters, tokenizeCoordinates} from './coordinate-tokens';
 
-export type {
-  CoordinateError,
-  CoordinateErrorCode,
-} from './coordinate-evaluation';
+export type {CoordinateError} from './coordinate-evaluation';
 
 /** Longer than any map link. */
 const MAX_INPUT_LENGTH = 4000;

@@ -1,6 +1,6 @@
 import type {CachedTile, TileStore} from '../../services/tile-cache-service';
 
-export interface FakeTileStore extends TileStore {
+interface FakeTileStore extends TileStore {
   tiles: Map<string, CachedTile>;
 }
 

@@ -48,7 +48,7 @@ export const map = {
   observations: {
     count_one: '{{formattedCount}} observation on the map',
     count_other: '{{formattedCount}} observations on the map',
-    privacy: 'Only you can see these positions.',
+    privacy: 'Other users never see these positions.',
     withoutPin_one:
       '{{formattedCount}} observation has no pin: its position stays on the phone that logged it.',
     withoutPin_other:
@@ -57,8 +57,7 @@ export const map = {
     showAll: 'Show all observations',
     loading: 'Loading your observations',
     emptyTitle: 'Nothing on the map yet',
-    emptyMessage:
-      'Observations logged on this phone appear here, for your eyes only.',
+    emptyMessage: 'Observations logged on this phone appear here.',
   },
   findNest: {
     title: 'Find this nest',

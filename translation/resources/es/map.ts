@@ -50,7 +50,7 @@ export const map: typeof english = {
   observations: {
     count_one: '{{formattedCount}} observación en el mapa',
     count_other: '{{formattedCount}} observaciones en el mapa',
-    privacy: 'Solo tú puedes ver estas posiciones.',
+    privacy: 'Ningún otro usuario ve estas posiciones.',
     withoutPin_one:
       '{{formattedCount}} observación sin marcador: su posición se queda en el teléfono que la registró.',
     withoutPin_other:
@@ -60,7 +60,7 @@ export const map: typeof english = {
     loading: 'Cargando tus observaciones',
     emptyTitle: 'Aún no hay nada en el mapa',
     emptyMessage:
-      'Las observaciones registradas en este teléfono aparecen aquí, solo para ti.',
+      'Las observaciones registradas en este teléfono aparecen aquí.',
   },
   findNest: {
     title: 'Encontrar este nido',

@@ -50,7 +50,7 @@ export const map: typeof english = {
   observations: {
     count_one: '{{formattedCount}} observation sur la carte',
     count_other: '{{formattedCount}} observations sur la carte',
-    privacy: 'Personne d’autre ne voit ces positions.',
+    privacy: 'Aucun autre utilisateur ne voit ces positions.',
     withoutPin_one:
       '{{formattedCount}} observation sans repère : sa position reste sur le téléphone qui l’a notée.',
     withoutPin_other:
@@ -59,8 +59,7 @@ export const map: typeof english = {
     showAll: 'Afficher toutes les observations',
     loading: 'Chargement de vos observations',
     emptyTitle: 'Rien sur la carte pour l’instant',
-    emptyMessage:
-      'Les observations notées sur ce téléphone apparaissent ici, rien que pour vous.',
+    emptyMessage: 'Les observations notées sur ce téléphone apparaissent ici.',
   },
   findNest: {
     title: 'Retrouver ce nid',
