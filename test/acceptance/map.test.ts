@@ -1,17 +1,12 @@
-import type {Page} from 'playwright-core';
 import sharp from 'sharp';
+import {getButton, openForm, openTab} from '../support/app-actions';
 import {type AppOptions, setUpBrowserHarness} from '../support/browser-harness';
 
 const harness = setUpBrowserHarness();
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true}).last();
-}
-
 async function openPicker(options: AppOptions) {
   const app = await harness.openApp(options);
-  await getButton(app.page, 'New observation').click();
-  await app.page.getByRole('button', {name: /^Live turtle/}).click();
+  await openForm(app.page, 'Live turtle');
   await app.page.getByText(/accurate to 6\sm/).waitFor();
   await getButton(app.page, 'Choose on the map').click();
   // A click waits for the end of the opening animation.
@@ -31,8 +26,6 @@ test('pans, pinches and places a pin with no map view and no outside request', a
   await page.mouse.up();
   await page.getByText(/17\.5379°\sSouth, 149\.8289°\sWest/).waitFor();
 
-  // Chromium would also zoom the page.
-  await page.addStyleTag({content: '* {touch-action: pan-x pan-y}'});
   const session = await page.context().newCDPSession(page);
   const createTouches = (spread: number) =>
     [195 - spread, 195 + spread].map(x => ({x, y: 420}));
@@ -114,7 +107,7 @@ test('leads from a cluster to a nest, and guides the user to it', async () => {
     ],
   });
   const {page} = app;
-  await page.getByRole('tab').nth(1).click();
+  await openTab(page, 'Logbook');
   await getButton(page, 'Map').click();
   await getButton(page, '2 observations').click();
   await page.getByRole('button', {name: /^Nest, \d/}).click();
@@ -137,7 +130,7 @@ test('says why the records of another phone are not on the map', async () => {
     observations: [{type: 'nest', details: {status: 'intact'}}],
   });
   const {page} = await harness.openApp({account});
-  await page.getByRole('tab').nth(1).click();
+  await openTab(page, 'Logbook');
   await getButton(page, 'Map').click();
   await page.getByText(/1 observation has no pin/).waitFor();
   expect(await getButton(page, 'Zoom in').count()).toBe(0);
