@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import sharp from 'sharp';
 import {MAX_JSON_BODY_BYTES, MAX_PHOTO_BYTES} from '../../models/limits';
 import {openExistingDatabase} from '../../server/database/open-database';
 import {
@@ -25,6 +26,18 @@ async function createJpegWithDeclaredSize(sidePx) {
   jpeg.writeUInt16BE(sidePx, frameOffset + 5);
   jpeg.writeUInt16BE(sidePx, frameOffset + 7);
   return jpeg;
+}
+
+async function createJpegWithRepeatedScan(scanCount) {
+  const jpeg = await sharp(await createJpeg())
+    .jpeg({progressive: true})
+    .toBuffer();
+  const lastScan = jpeg.subarray(jpeg.lastIndexOf('ffda', -1, 'hex'), -2);
+  return Buffer.concat([
+    jpeg.subarray(0, -2),
+    ...Array(scanCount).fill(lastScan),
+    jpeg.subarray(-2),
+  ]);
 }
 
 beforeEach(async () => {
@@ -105,6 +118,12 @@ test.each([
     'photo_too_large',
     '2048 pixels',
     async () => user.uploadNewPhoto(await createJpegWithDeclaredSize(65_000)),
+  ],
+  [
+    'JPEG scans',
+    'invalid_photo',
+    '500',
+    async () => user.uploadNewPhoto(await createJpegWithRepeatedScan(500)),
   ],
 ])(
   'exceeding the limit on %s gives %s and names %s',
