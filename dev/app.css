@@ -28,30 +28,34 @@ textarea {
   outline: none;
 }
 
-.date-time-input {
+.date-time-picker {
+  display: grid;
+  border-radius: 5px;
+}
+
+.date-time-picker input {
   padding: 12px;
   border: 1px solid;
-  border-radius: 5px;
-  background: none;
+  border-radius: inherit;
+  color: inherit;
   font: 22px 'SourceSans3-Regular';
 }
 
-.date-time-input[data-theme='dark'] {
+.date-time-picker[data-theme='dark'] {
   color-scheme: dark;
 }
 
-/* The browser's own calendar and selection color cannot be made red. */
-[data-theme='night']::-webkit-calendar-picker-indicator {
-  display: none;
+/* The browser's selection color is fixed. Multiplying by red removes its green and blue. */
+.date-time-picker[data-theme='night'] {
+  background: currentColor;
 }
 
-[data-theme='night']::-webkit-datetime-edit-year-field:focus,
-[data-theme='night']::-webkit-datetime-edit-month-field:focus,
-[data-theme='night']::-webkit-datetime-edit-day-field:focus,
-[data-theme='night']::-webkit-datetime-edit-hour-field:focus,
-[data-theme='night']::-webkit-datetime-edit-minute-field:focus,
-[data-theme='night']::-webkit-datetime-edit-ampm-field:focus {
-  background: none;
-  color: inherit;
-  text-decoration: underline;
+.date-time-picker[data-theme='night'] input {
+  color-scheme: light;
+  mix-blend-mode: multiply;
+}
+
+/* The calendar popup is drawn outside the page, and cannot be made red. */
+.date-time-picker[data-theme='night'] ::-webkit-calendar-picker-indicator {
+  display: none;
 }

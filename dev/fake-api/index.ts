@@ -19,7 +19,7 @@ import {
 import {scientistRequestRoutes} from './scientist-request-routes';
 import {createEmptyState, type FakeApiState, findAccount} from './state';
 
-export interface FakeApi {
+interface FakeApi {
   adapter: AxiosAdapter;
   state: FakeApiState;
   setNetworkMode(mode: NetworkMode): void;

@@ -8,7 +8,7 @@ export type SeasonEntry = SeedObservationFields & {
   time: string;
 };
 
-export interface NestHistory {
+interface NestHistory {
   speciesCode: SpeciesCode;
   location: Coordinates;
   /** Null when the nest was found only at hatching. */

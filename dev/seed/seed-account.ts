@@ -14,7 +14,7 @@ const SCIENTIST_REQUEST: ScientistRequestBody = {
 };
 
 /** The real server or the fake API, with the operator's ability to set roles. */
-export interface SeedBackend {
+interface SeedBackend {
   client: AxiosInstance;
   setRole(email: string, role: Role): void;
 }

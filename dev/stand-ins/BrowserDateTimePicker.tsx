@@ -29,20 +29,23 @@ export function BrowserDateTimePicker({
         },
         {label: t('common.cancel'), variant: 'text', onPress: onCancel},
       ]}>
-      <input
-        required
-        type={mode}
-        aria-label={title}
-        lang={language}
-        className="date-time-input"
+      <div
+        className="date-time-picker"
         data-theme={theme.name}
-        style={{color: theme.colors.inputText}}
-        defaultValue={value}
-        max={mode === 'date' ? maximumDate : undefined}
-        onChange={({target}) =>
-          setSelection({value: target.value, isValid: target.validity.valid})
-        }
-      />
+        style={{color: theme.colors.inputText}}>
+        <input
+          required
+          type={mode}
+          aria-label={title}
+          lang={language}
+          style={{background: theme.colors.inputBackground}}
+          defaultValue={value}
+          max={mode === 'date' ? maximumDate : undefined}
+          onChange={({target}) =>
+            setSelection({value: target.value, isValid: target.validity.valid})
+          }
+        />
+      </div>
     </Dialog>
   );
 }
