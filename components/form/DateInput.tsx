@@ -3,11 +3,11 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {addDays, type CalendarDate} from '../../models/calendar-date';
 import type {DateField} from '../../models/fields';
-import {Row} from '../../stylesheets/layout';
 import {useDependencies, useSettings} from '../app-context';
 import {Chip} from '../generic/Chip';
 import {LabeledField} from '../generic/LabeledField';
 import {useFormatters} from '../generic/use-formatters';
+import {ChipGrid} from './grids';
 import type {InputProps} from './input-props';
 
 interface DateInputProps extends InputProps<DateField> {
@@ -33,7 +33,7 @@ export function DateInput({
     typeof input === 'string' && !recentDates.includes(input) ? input : null;
   return (
     <LabeledField label={label} hint={hint} error={error}>
-      <Row role="radiogroup" aria-label={label} $gap={8} $wrap>
+      <ChipGrid role="radiogroup" aria-label={label}>
         {recentDates.map(date => (
           <Chip
             key={date}
@@ -53,7 +53,7 @@ export function DateInput({
           isSelected={otherDate !== null}
           onPress={() => setIsPicking(true)}
         />
-      </Row>
+      </ChipGrid>
       {isPicking && (
         <DateTimePickerComponent
           mode="date"

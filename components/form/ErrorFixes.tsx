@@ -8,11 +8,11 @@ import {
 } from '../../models/form-edits';
 import type {FormError} from '../../models/form-fields';
 import type {FormValues} from '../../models/form-values';
-import {Row} from '../../stylesheets/layout';
 import {Button} from '../generic/Button';
 import {useToast} from '../generic/Toast';
 import {useCoordinateFormatter} from '../map/use-coordinate-formatter';
 import {useFormActions} from './form-context';
+import {ChipGrid} from './grids';
 import {COORDINATE_DECIMAL_COUNT} from './LocationSummary';
 import {useNumberText} from './use-number-text';
 
@@ -77,7 +77,7 @@ export function ErrorFixes({
     return null;
   }
   return (
-    <Row $gap={8} $wrap>
+    <ChipGrid>
       {fixes.map(({label, toastMessage, applyFix}) => (
         <Button
           key={label}
@@ -91,6 +91,6 @@ export function ErrorFixes({
           }}
         />
       ))}
-    </Row>
+    </ChipGrid>
   );
 }

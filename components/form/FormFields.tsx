@@ -19,11 +19,16 @@ import {LocationField} from './LocationField';
 import {PhotosField} from './PhotosField';
 import {SpeciesField} from './SpeciesField';
 
-/** Requests the first error at each submission, and a photo's date question when it appears. */
-function useScrollRequest({values, errors, submitCount}: FormState): {
+/** Requests the first error at each submission, and a photo's date question after the import. */
+function useScrollRequest({
+  values,
+  errors,
+  submitCount,
+  photoImport,
+}: FormState): {
   fieldName?: string;
 } {
-  const hasQuestion = values.unconfirmedDate !== null;
+  const hasQuestion = values.unconfirmedDate !== null && !photoImport.isBusy;
   const [request, setRequest] = useState<{
     submitCount: number;
     hasQuestion: boolean;

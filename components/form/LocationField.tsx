@@ -60,6 +60,7 @@ export const LocationField = memo((props: LocationFieldProps): ReactElement => {
   const {t} = useTranslation();
   const {updateValues, setFieldTouched} = useFormActions();
   const {isSearching, errorCode, requestFix} = useGpsFix();
+  const errorMessage = useErrorMessage(error);
   const inputRef = useRef<TextInput>(null);
   const [editor, setEditor] = useState<'map' | 'text' | null>(null);
   const isGpsRelevant =
@@ -86,7 +87,11 @@ export const LocationField = memo((props: LocationFieldProps): ReactElement => {
             />
           )
         }
-        error={useErrorMessage(error)}>
+        error={
+          isSearching && error?.code === 'location_required'
+            ? t('form.location.fixPending')
+            : errorMessage
+        }>
         <Panel $gap={2}>
           <LocationSummary
             location={location}

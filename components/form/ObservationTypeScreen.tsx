@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import styled from 'styled-components/native';
 import {OBSERVATION_TYPES} from '../../models/fields';
 import {canWriteObservationType} from '../../models/roles';
@@ -13,14 +14,19 @@ import {Screen} from '../generic/Screen';
 import {Touchable} from '../generic/Touchable';
 import {ICON_BY_TYPE} from '../generic/type-icons';
 import type {ScreenProps} from '../navigation-types';
-import {TileGrid} from './TileGrid';
+import {TileGrid} from './grids';
 import {UnfinishedFormNotice} from './UnfinishedFormNotice';
 
-const Tile = styled(Touchable)`
+/** Three rows nearly fill the window, which brings them within reach of a thumb. */
+const TILE_HEIGHT_RATIO = 0.22;
+
+const Tile = styled(Touchable)<{$windowHeight: number}>`
   flex-grow: 1;
   align-items: center;
-  gap: 10px;
-  padding: 20px 8px 16px;
+  justify-content: center;
+  gap: 8px;
+  min-height: ${({$windowHeight}) => $windowHeight * TILE_HEIGHT_RATIO}px;
+  padding: 12px 4px;
   border-width: 1px;
   border-color: ${({theme}) => theme.colors.divider};
   border-radius: ${BORDER_RADIUS}px;
@@ -36,6 +42,7 @@ export function ObservationTypeScreen({
   navigation,
 }: ScreenProps<'ObservationType'>): ReactElement {
   const {t} = useTranslation();
+  const {height} = useWindowDimensions();
   const role = useSession(state => state.account?.user.role ?? null);
   return (
     <Screen title={t('form.typeTitle')} endAction={<NightModeButton />}>
@@ -46,6 +53,7 @@ export function ObservationTypeScreen({
         ).map(type => (
           <Tile
             key={type}
+            $windowHeight={height}
             onPress={() =>
               navigation.navigate('ObservationForm', {mode: 'create', type})
             }>

@@ -12,7 +12,7 @@ import {Icon} from '../generic/Icon';
 import {Photo} from '../generic/Photo';
 import {Touchable} from '../generic/Touchable';
 import {useFormActions} from './form-context';
-import {TileGrid} from './TileGrid';
+import {TileGrid} from './grids';
 
 interface PhotoTilesProps {
   observationId: string;

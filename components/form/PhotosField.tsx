@@ -16,7 +16,7 @@ import {DeviceFailureNotice} from './DeviceFailureNotice';
 import {FieldContainer} from './FieldContainer';
 import {type PhotoImportStatus, useFormActions} from './form-context';
 import {PhotoTiles} from './PhotoTiles';
-import {TileGrid} from './TileGrid';
+import {ChipGrid} from './grids';
 import {useErrorMessage} from './use-error-message';
 
 interface PhotosFieldProps {
@@ -67,7 +67,7 @@ export const PhotosField = memo(
             />
           )}
           {tileCount < MAX_PHOTO_COUNT && (
-            <TileGrid minTileWidth={136}>
+            <ChipGrid>
               {SOURCES.map(({source, icon}) => (
                 <Button
                   key={source}
@@ -78,7 +78,7 @@ export const PhotosField = memo(
                   onPress={() => addPhotos(source)}
                 />
               ))}
-            </TileGrid>
+            </ChipGrid>
           )}
         </LabeledField>
         {isLocationMissing && (

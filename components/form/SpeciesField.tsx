@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import {type ComponentProps, memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,16 +5,15 @@ import styled from 'styled-components/native';
 import {parseValidDetails} from '../../models/form-validation';
 import type {FormValues} from '../../models/form-values';
 import type {SpeciesCode} from '../../models/species-codes';
-import {BORDER_RADIUS} from '../../stylesheets/metrics';
-import {CaptionText} from '../../stylesheets/typography';
-import {Button} from '../generic/Button';
+import {BodyText, CaptionText} from '../../stylesheets/typography';
 import {Icon} from '../generic/Icon';
 import {LabeledField} from '../generic/LabeledField';
 import {Touchable} from '../generic/Touchable';
 import {IdentificationModal} from '../identification/IdentificationModal';
 import {SpeciesIllustration} from '../species/SpeciesIllustration';
 import {useFormActions} from './form-context';
-import {TileGrid} from './TileGrid';
+import {TileGrid} from './grids';
+import {IllustratedOption} from './IllustratedOption';
 import {useStableSpeciesOrder} from './use-stable-species-order';
 
 interface SpeciesFieldProps {
@@ -28,24 +26,14 @@ type IdentificationSubject = Pick<
   'subject' | 'initialTrack'
 >;
 
-const Tile = styled(Touchable)<{$isSelected: boolean}>`
-  flex-grow: 1;
+// The touch target extends into the gaps above and below the label's row.
+const HelpButton = styled(Touchable)`
+  flex-direction: row;
   align-items: center;
-  gap: 2px;
-  padding: ${({$isSelected}) => ($isSelected ? '5px 0px' : '6px 1px')};
-  border-width: ${({$isSelected}) => ($isSelected ? 2 : 1)}px;
-  border-color: ${({theme, $isSelected}) => theme.colors[$isSelected ? 'primary' : 'divider']};
-  border-radius: ${BORDER_RADIUS}px;
-  background-color: ${({theme, $isSelected}) => theme.colors[$isSelected ? 'surface' : 'background']};
-`;
-
-const CheckBadge = styled.View`
-  position: absolute;
-  top: 0px;
-  right: 0px;
-  padding: 2px;
-  border-bottom-left-radius: ${BORDER_RADIUS}px;
-  background-color: ${({theme}) => theme.colors.primary};
+  gap: 6px;
+  max-width: 100%;
+  margin: -20px 0px -6px;
+  padding: 20px 0px 6px;
 `;
 
 function getIdentificationSubject(values: FormValues): IdentificationSubject {
@@ -80,42 +68,33 @@ export const SpeciesField = memo(
       updateValues(values => ({...values, speciesCode}));
     };
     return (
-      <LabeledField label={label}>
+      <LabeledField
+        label={label}
+        labelAccessory={
+          <HelpButton
+            onPress={() =>
+              setIdentification(getIdentificationSubject(getValues()))
+            }>
+            <Icon icon={ScanSearch} size={18} />
+            <BodyText $color="primary">{t('identification.title')}</BodyText>
+          </HelpButton>
+        }>
         <TileGrid role="radiogroup" aria-label={label} minTileWidth={76}>
-          {[...speciesCodes, 'unknown' as const].map(speciesCode => {
-            const isSelected = speciesCode === selectedCode;
-            return (
-              <Tile
-                key={speciesCode}
-                role="radio"
-                aria-checked={isSelected}
-                disabled={isSettling}
-                $isSelected={isSelected}
-                onPressIn={freezeOrder}
-                onPress={() => selectSpecies(speciesCode)}>
-                <SpeciesIllustration speciesCode={speciesCode} size={60} />
-                <CaptionText
-                  $align="center"
-                  $color={isSelected ? 'primary' : 'text'}>
-                  {t(`species.names.${speciesCode}`)}
-                </CaptionText>
-                {isSelected && (
-                  <CheckBadge>
-                    <Icon icon={Check} color="onPrimary" size={14} />
-                  </CheckBadge>
-                )}
-              </Tile>
-            );
-          })}
+          {[...speciesCodes, 'unknown' as const].map(speciesCode => (
+            <IllustratedOption
+              key={speciesCode}
+              isSelected={speciesCode === selectedCode}
+              disabled={isSettling}
+              onPressIn={freezeOrder}
+              onPress={() => selectSpecies(speciesCode)}>
+              <SpeciesIllustration speciesCode={speciesCode} size={60} />
+              <CaptionText $align="center" $color="text">
+                {t(`species.names.${speciesCode}`)}
+              </CaptionText>
+            </IllustratedOption>
+          ))}
         </TileGrid>
-        <Button
-          variant="text"
-          icon={ScanSearch}
-          label={t('identification.title')}
-          onPress={() =>
-            setIdentification(getIdentificationSubject(getValues()))
-          }
-        />
+
         {identification && (
           <IdentificationModal
             {...identification}

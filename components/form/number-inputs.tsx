@@ -87,6 +87,7 @@ export function CountInput(props: InputProps<NumberField>): ReactElement {
             label={label}
             isInvalid={Boolean(error)}
             textAlign="center"
+            placeholder={field.isRequired ? undefined : '?'}
             selectTextOnFocus
             leading={
               <IconButton

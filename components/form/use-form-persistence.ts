@@ -53,6 +53,11 @@ export function useFormPersistence(
     () => createFormPersistence(unfinishedForm.getState(), values.id),
     [unfinishedForm, values.id],
   );
+  // A prefilled form must keep its owner if the session expires before the first change.
+  useEffect(
+    () => unfinishedForm.getState().registerForm(values.id),
+    [unfinishedForm, values.id],
+  );
   useEffect(() => {
     if (isChanged || persistence.isStored) {
       // Save reports a storage failure.

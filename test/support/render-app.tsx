@@ -53,7 +53,10 @@ export async function runAndFlush(action: () => unknown = () => {}) {
 
 export async function pressControl(name: string | RegExp, role = 'button') {
   const control = screen.getByRole(role, {name});
-  await runAndFlush(() => fireEvent.press(control));
+  // fireEvent returns the handler's promise, which may stay pending.
+  await runAndFlush(() => {
+    fireEvent.press(control);
+  });
 }
 
 export async function enterText(label: string | RegExp, text: string) {

@@ -9,6 +9,7 @@ export const form = {
     predator: 'A threat to a nest',
   },
   fromPhoto: 'from photo',
+  required: 'Required',
   increase: '{{label}}: add one',
   decrease: '{{label}}: subtract one',
   discard: 'Discard',
@@ -65,10 +66,12 @@ export const form = {
     },
   },
   location: {
-    privacy: 'Sent encrypted',
+    privacy: 'Kept private',
     accuracy: '{{source}} · accurate to {{distance}}',
     inputLabel: 'Latitude and longitude',
     placeholder: 'e.g. 17.5388 S, 149.8295 W',
+    fixPending:
+      'The GPS has no position yet. Wait a moment, choose on the map, or type coordinates.',
     lateFix:
       'This is where you are now, but the observation was earlier. If it was somewhere else, place it on the map.',
     actions: {gps: 'GPS', map: 'Map', text: 'Type'},
@@ -168,7 +171,7 @@ export const form = {
     choice_required: 'Choose one of these.',
     number_required: 'Enter a number, or 0 if there are none.',
     location_required:
-      'A location is needed. Wait for the GPS, choose on the map, or type coordinates.',
+      'A location is needed. Use the GPS, choose on the map, or type coordinates.',
     out_of_range: '{{label}} must be between {{min}} and {{max}}.',
     not_a_number: 'This is not a number. Use digits only.',
     not_an_integer: 'Enter a whole number.',

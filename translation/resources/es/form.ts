@@ -11,6 +11,7 @@ export const form: typeof english = {
     predator: 'Amenaza a un nido',
   },
   fromPhoto: 'de la foto',
+  required: 'Obligatorio',
   increase: '{{label}}: sumar uno',
   decrease: '{{label}}: restar uno',
   discard: 'Descartar',
@@ -68,10 +69,12 @@ export const form: typeof english = {
     },
   },
   location: {
-    privacy: 'Se envía cifrada',
+    privacy: 'Confidencial',
     accuracy: '{{source}} · precisión de {{distance}}',
     inputLabel: 'Latitud y longitud',
     placeholder: 'ej. 10,5432 N 83,5021 O',
+    fixPending:
+      'El GPS aún no tiene posición. Espera un momento, elígela en el mapa o escribe las coordenadas.',
     lateFix:
       'Esta es tu posición actual, pero la observación es anterior. Si fue en otro lugar, márcalo en el mapa.',
     actions: {gps: 'GPS', map: 'Mapa', text: 'Escribir'},
@@ -177,7 +180,7 @@ export const form: typeof english = {
     choice_required: 'Elige una opción.',
     number_required: 'Escribe un número, o 0 si no hay.',
     location_required:
-      'Falta la ubicación. Espera al GPS, elígela en el mapa o escribe las coordenadas.',
+      'Falta la ubicación. Usa el GPS, elígela en el mapa o escribe las coordenadas.',
     out_of_range: '{{label}}: el valor debe estar entre {{min}} y {{max}}.',
     not_a_number: 'Esto no es un número. Usa solo cifras.',
     not_an_integer: 'Escribe un número entero.',

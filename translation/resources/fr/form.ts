@@ -11,6 +11,7 @@ export const form: typeof english = {
     predator: 'Menace pour un nid',
   },
   fromPhoto: 'd’après la photo',
+  required: 'Obligatoire',
   increase: '{{label}} : ajouter un',
   decrease: '{{label}} : retirer un',
   discard: 'Abandonner',
@@ -69,10 +70,12 @@ export const form: typeof english = {
     },
   },
   location: {
-    privacy: 'Envoyée chiffrée',
+    privacy: 'Confidentielle',
     accuracy: '{{source}} · à {{distance}} près',
     inputLabel: 'Latitude et longitude',
     placeholder: 'ex. 17,5388 S 149,8295 O',
+    fixPending:
+      'Le GPS n’a pas encore de position. Patientez, choisissez sur la carte ou saisissez des coordonnées.',
     lateFix:
       'C’est votre position actuelle, mais l’observation est plus ancienne. Si elle a eu lieu ailleurs, placez-la sur la carte.',
     actions: {gps: 'GPS', map: 'Carte', text: 'Saisir'},
@@ -180,7 +183,7 @@ export const form: typeof english = {
     choice_required: 'Choisissez une réponse.',
     number_required: 'Saisissez un nombre, ou 0 s’il n’y en a pas.',
     location_required:
-      'Il faut une position. Attendez le GPS, choisissez sur la carte ou saisissez des coordonnées.',
+      'Il faut une position. Utilisez le GPS, choisissez sur la carte ou saisissez des coordonnées.',
     out_of_range:
       '{{label}} : la valeur doit être comprise entre {{min}} et {{max}}.',
     not_a_number: 'Ce n’est pas un nombre. N’utilisez que des chiffres.',
