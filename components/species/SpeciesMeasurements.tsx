@@ -4,8 +4,8 @@ import {View} from 'react-native';
 import type {KnownSpeciesCode} from '../../models/species-codes';
 import {Column} from '../../stylesheets/layout';
 import {CaptionText, SectionTitle} from '../../stylesheets/typography';
+import {ValueRow} from '../generic/ValueRow';
 import {formatMeasurements} from './measurement-text';
-import {ValueRow} from './ValueRow';
 
 export function SpeciesMeasurements({
   speciesCode,

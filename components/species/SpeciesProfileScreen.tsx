@@ -6,11 +6,11 @@ import {Column} from '../../stylesheets/layout';
 import {BodyText, PageTitle, SectionTitle} from '../../stylesheets/typography';
 import {Notice} from '../generic/Notice';
 import {Screen} from '../generic/Screen';
+import {ValueRow} from '../generic/ValueRow';
 import type {ScreenProps} from '../navigation-types';
 import {AnnotatedIllustration} from './AnnotatedIllustration';
 import {ConservationBadge} from './ConservationBadge';
 import {SpeciesMeasurements} from './SpeciesMeasurements';
-import {ValueRow} from './ValueRow';
 
 export function SpeciesProfileScreen({
   route,

@@ -1,56 +1,46 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import styled from 'styled-components/native';
 import type {MeanSuccess, Statistics} from '../../models/statistics';
-import {bottomDivider, FlexColumn, Row} from '../../stylesheets/layout';
-import {
-  BodyText,
-  CaptionText,
-  RowTitle,
-  SectionTitle,
-} from '../../stylesheets/typography';
+import {SectionTitle} from '../../stylesheets/typography';
 import {useFieldText} from '../generic/use-field-text';
 import {useFormatters} from '../generic/use-formatters';
+import {ValueRow} from '../generic/ValueRow';
 
-interface FigureRowProps {
+function CountRow({
+  label,
+  value,
+}: {
   label: string;
-  value: string | number;
-  caption?: string;
-}
-
-const Container = styled(Row)`
-  padding: 8px 0px;
-  ${bottomDivider}
-`;
-
-function FigureRow({label, value, caption}: FigureRowProps): ReactElement {
+  value: number;
+}): ReactElement {
   const {formatNumber} = useFormatters();
-  return (
-    <Container accessible testID="figure" $gap={12}>
-      <FlexColumn>
-        <BodyText $color="primary">{label}</BodyText>
-        {caption ? <CaptionText>{caption}</CaptionText> : null}
-      </FlexColumn>
-      <RowTitle $align="right">
-        {typeof value === 'number' ? formatNumber(value) : value}
-      </RowTitle>
-    </Container>
-  );
+  return <ValueRow label={label} value={formatNumber(value)} />;
 }
 
+/** Gives the number of nests in the mean when some excavated nests have no percentage. */
 function SuccessRow({
   label,
   meanPct,
   nestCount,
-}: MeanSuccess & {label: string}): ReactElement | null {
+  excavatedNestCount,
+}: MeanSuccess & {
+  label: string;
+  excavatedNestCount: number;
+}): ReactElement | null {
   const {t} = useTranslation();
-  const {formatPercentage} = useFieldText();
-  return meanPct === null ? null : (
-    <FigureRow
+  const percentage = useFieldText().formatPercentage(meanPct);
+  if (meanPct === null) {
+    return null;
+  }
+  return (
+    <ValueRow
       label={label}
-      caption={t('statistics.nestCount', {count: nestCount})}
-      value={formatPercentage(meanPct)}
+      value={
+        nestCount === excavatedNestCount
+          ? percentage
+          : t('statistics.partialMean', {percentage, count: nestCount})
+      }
     />
   );
 }
@@ -68,20 +58,20 @@ export function StatisticsFigures({
   return (
     <>
       <View>
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.observations')}
           value={observationCount}
         />
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.fieldDays')}
           value={statistics.dayCount}
         />
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.species')}
           value={statistics.speciesCount}
         />
         {firstDate !== null && (
-          <FigureRow
+          <ValueRow
             label={t('statistics.labels.firstDate')}
             value={formatDate(firstDate)}
           />
@@ -89,20 +79,20 @@ export function StatisticsFigures({
       </View>
       <View>
         <SectionTitle>{t('statistics.sections.turtles')}</SectionTitle>
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.sightings')}
           value={statistics.sightingCount}
         />
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.injured')}
           value={statistics.injuredSightingCount}
         />
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.taggedTurtles')}
           value={statistics.taggedTurtleCount}
         />
         {maxCclCm !== null && (
-          <FigureRow
+          <ValueRow
             label={t('statistics.labels.longestShell')}
             value={`${formatNumber(maxCclCm)}\u00A0${t('fields.units.cm')}`}
           />
@@ -110,24 +100,24 @@ export function StatisticsFigures({
       </View>
       <View>
         <SectionTitle>{t('statistics.sections.nesting')}</SectionTitle>
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.tracks')}
           value={statistics.trackCount}
         />
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.falseCrawls')}
           value={statistics.falseCrawlCount}
         />
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.nests')}
           value={statistics.nestCount}
         />
-        <FigureRow
+        <CountRow
           label={t('statistics.labels.hatchlings')}
           value={statistics.hatchlingCount}
         />
         {excavatedNestCount > 0 && (
-          <FigureRow
+          <CountRow
             label={t('statistics.labels.excavatedNests')}
             value={excavatedNestCount}
           />
@@ -135,10 +125,12 @@ export function StatisticsFigures({
         <SuccessRow
           label={t('statistics.labels.hatchingSuccess')}
           {...statistics.hatchingSuccess}
+          excavatedNestCount={excavatedNestCount}
         />
         <SuccessRow
           label={t('statistics.labels.emergenceSuccess')}
           {...statistics.emergenceSuccess}
+          excavatedNestCount={excavatedNestCount}
         />
       </View>
     </>

@@ -21,8 +21,6 @@ export const statistics = {
     hatchingSuccess: 'Mean hatching success',
     emergenceSuccess: 'Mean emergence success',
   },
-  nestCount_one: 'from {{count}} nest',
-  nestCount_other: 'from {{count}} nests',
   charts: {
     month: 'By month',
     year: 'By year',
@@ -30,4 +28,6 @@ export const statistics = {
     type: 'By type',
     predators: 'Predators',
   },
+  partialMean_one: '{{percentage}} ({{count}} nest)',
+  partialMean_other: '{{percentage}} ({{count}} nests)',
 };

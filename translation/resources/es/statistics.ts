@@ -23,8 +23,6 @@ export const statistics: typeof english = {
     hatchingSuccess: 'Éxito medio de eclosión',
     emergenceSuccess: 'Éxito medio de emergencia',
   },
-  nestCount_one: 'de {{count}} nido',
-  nestCount_other: 'de {{count}} nidos',
   charts: {
     month: 'Por mes',
     year: 'Por año',
@@ -32,4 +30,6 @@ export const statistics: typeof english = {
     type: 'Por tipo',
     predators: 'Depredadores',
   },
+  partialMean_one: '{{percentage}} ({{count}} nido)',
+  partialMean_other: '{{percentage}} ({{count}} nidos)',
 };

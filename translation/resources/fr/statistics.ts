@@ -23,8 +23,6 @@ export const statistics: typeof english = {
     hatchingSuccess: 'Succès d’éclosion moyen',
     emergenceSuccess: 'Succès d’émergence moyen',
   },
-  nestCount_one: 'sur {{count}} nid',
-  nestCount_other: 'sur {{count}} nids',
   charts: {
     month: 'Par mois',
     year: 'Par année',
@@ -32,4 +30,6 @@ export const statistics: typeof english = {
     type: 'Par type',
     predators: 'Prédateurs',
   },
+  partialMean_one: '{{percentage}} ({{count}} nid)',
+  partialMean_other: '{{percentage}} ({{count}} nids)',
 };
