@@ -9,8 +9,8 @@ const TAG_BOUNDARY_PATTERNS = [
   /(?<=\d) (?:AND|ET|Y) /g,
   // A prefix follows a complete number: `PF 2041 WA 77`, but not `TW01 G0047`.
   /(?<=\d{3}) (?=[A-Z]+ ?\d)/g,
-  // A long number follows a complete one: `20411 20412`, but not `985 121 012`.
-  /(?<=\d{4}) (?=\d{5})/g,
+  // A long number follows a complete one: `2041 2042`, but not `985 121 012`.
+  /(?<=\d{4}) (?=\d{4})/g,
 ];
 
 /**
@@ -26,7 +26,7 @@ export function parseTags(text: string): string[] {
     .flatMap(segment =>
       TAG_BOUNDARY_PATTERNS.reduce(
         (result, pattern) => result.replace(pattern, ','),
-        segment.replace(/[^A-Z\d]+/g, ' '),
+        segment.replace(/[^A-Z\d\s]/g, '').replace(/\s+/g, ' '),
       ).split(','),
     )
     .map(tag => tag.replace(/ /g, ''))
