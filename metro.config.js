@@ -1,3 +1,4 @@
+/* eslint-env node */
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 const {createProxyMiddleware} = require('http-proxy-middleware');
 const tsx = require('tsx/cjs/api');
