@@ -1,10 +1,7 @@
 import type NetInfo from '@react-native-community/netinfo';
 import type {NetworkMonitor} from '../services/dependencies';
 
-export type NetInfoLibrary = Pick<
-  typeof NetInfo,
-  'configure' | 'addEventListener'
->;
+type NetInfoLibrary = Pick<typeof NetInfo, 'configure' | 'addEventListener'>;
 
 export function createNetworkMonitor(netInfo: NetInfoLibrary): NetworkMonitor {
   // The default configuration polls a Google host on iOS. `configure` drops existing listeners.

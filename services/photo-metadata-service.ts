@@ -11,13 +11,13 @@ import {
   type ExifTags,
 } from './photo-tag-reader';
 
-export interface PhotoMetadata {
+interface PhotoMetadata {
   location: Coordinates | null;
   /** ISO 8601 with a UTC offset. */
   takenAt: string | null;
 }
 
-export interface PhotoFileMetadata extends PhotoMetadata {
+interface PhotoFileMetadata extends PhotoMetadata {
   /** Whole metres; null when the photo does not state it or has no location. */
   accuracyM: number | null;
 }

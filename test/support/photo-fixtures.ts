@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type {Coordinates} from '../../models/location';
 
-export interface PhotoFixtureOptions {
+interface PhotoFixtureOptions {
   location?: Coordinates;
   /** ISO 8601. An offset, if present, becomes `OffsetTimeOriginal`. */
   takenAt?: string;
