@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import type {ObservationType} from '../../models/fields';
 import type {Coordinates} from '../../models/location';
 import {
   pressControl,
@@ -24,9 +25,9 @@ export function emitFix(
   );
 }
 
-/** Opens a new form from Home, offline and before any GPS fix. */
+/** Opens a new form, offline and before any GPS fix. */
 export async function openNewForm(
-  typeLabel: string,
+  type: ObservationType,
   options: RenderAppOptions = {},
 ) {
   const app = await renderApp({
@@ -34,8 +35,7 @@ export async function openNewForm(
     isOnline: false,
     ...options,
   });
-  await pressControl('New observation');
-  await pressControl(new RegExp(`^${typeLabel}`));
+  await navigateToForm({mode: 'create', type});
   return app;
 }
 

@@ -29,7 +29,7 @@ function blockResizer({dependencies: {imageResizer}}: RenderedApp) {
 }
 
 test('a GPS fix arrives 2 s after a photo filled the location: the location of the photo stays', async () => {
-  const app = await openNewForm('Emergence');
+  const app = await openNewForm('emergence');
   const takenAt = '2026-12-20T20:55:00+10:00';
   await pickPhotos(
     app,
@@ -45,7 +45,7 @@ test('a GPS fix arrives 2 s after a photo filled the location: the location of t
 });
 
 test('a future photo date blocks Save until it is corrected', async () => {
-  const app = await openNewForm('Emergence');
+  const app = await openNewForm('emergence');
   await pickPhotos(
     app,
     await createPhotoFixture({
@@ -68,7 +68,7 @@ test('a future photo date blocks Save until it is corrected', async () => {
 });
 
 test('Save waits for photos that are still importing, one at a time', async () => {
-  const app = await openNewForm('Emergence');
+  const app = await openNewForm('emergence');
   await emitFix(app);
   const unblockResizer = blockResizer(app);
   await pickPhotos(app, PLAIN_PHOTO, PLAIN_PHOTO);
@@ -80,7 +80,7 @@ test('Save waits for photos that are still importing, one at a time', async () =
 });
 
 test('a bad photo cancels a waiting Save with a message, and the others attach', async () => {
-  const app = await openNewForm('Emergence');
+  const app = await openNewForm('emergence');
   await emitFix(app);
   const unblockResizer = blockResizer(app);
   await pickPhotos(app, PLAIN_PHOTO, null, PLAIN_PHOTO);
@@ -93,7 +93,7 @@ test('a bad photo cancels a waiting Save with a message, and the others attach',
 });
 
 test('limits the picker to 6 photos, and deletes the files of a removed one', async () => {
-  const app = await openNewForm('Emergence');
+  const app = await openNewForm('emergence');
   const pickerSpy = jest.spyOn(app.dependencies.photoPicker, 'pickPhotos');
   await emitFix(app);
   await pickPhotos(app, ...Array(5).fill(PLAIN_PHOTO));
@@ -111,7 +111,7 @@ test('limits the picker to 6 photos, and deletes the files of a removed one', as
 });
 
 test('discarding during an import leaves no file', async () => {
-  const app = await openNewForm('Emergence');
+  const app = await openNewForm('emergence');
   await pickPhotos(app, PLAIN_PHOTO);
   const unblockResizer = blockResizer(app);
   await pickPhotos(app, PLAIN_PHOTO, PLAIN_PHOTO);
@@ -123,7 +123,7 @@ test('discarding during an import leaves no file', async () => {
 });
 
 test('a denied camera shows a notice, and the record saves without photos', async () => {
-  const app = await openNewForm('Emergence');
+  const app = await openNewForm('emergence');
   await emitFix(app);
   app.dependencies.photoPicker.queuedResults.push({
     status: 'permission_denied',

@@ -17,7 +17,7 @@ import {
 
 describe('failure cases', () => {
   test('Save is tapped twice: one record', async () => {
-    const app = await openNewForm('Emergence');
+    const app = await openNewForm('emergence');
     await emitFix(app);
     const saveButton = screen.getByRole('button', {name: 'Save'});
     fireEvent.press(saveButton);
@@ -29,7 +29,7 @@ describe('failure cases', () => {
   });
 
   test('Save before any GPS fix: blocked with a message, never 0, 0', async () => {
-    const app = await openNewForm('Emergence');
+    const app = await openNewForm('emergence');
     await emitFix(app, {latitude: 0, longitude: 0});
     await pressControl('Save');
     expect(screen.getByText(/The GPS has no position yet/)).toBeVisible();
@@ -46,7 +46,7 @@ describe('failure cases', () => {
   });
 
   test('notes hold "nest at -17.5388, -149.8295": caught before upload', async () => {
-    const app = await openNewForm('Emergence');
+    const app = await openNewForm('emergence');
     await emitFix(app);
     await enterText('Notes', 'nest at -17.5388, -149.8295');
     await pressControl('Save');
@@ -82,7 +82,7 @@ describe('failure cases', () => {
   });
 
   test('storage is full at Save: the form stays open and says so, with no toast', async () => {
-    const app = await openNewForm('Emergence');
+    const app = await openNewForm('emergence');
     await emitFix(app);
     app.dependencies.keyValueStorage.isFull = true;
     await enterText('Notes', 'Near the hotel');
@@ -96,7 +96,7 @@ describe('failure cases', () => {
   });
 
   test('the clock jumps back: the message names the clock and no date is shifted', async () => {
-    const app = await openNewForm('Emergence');
+    const app = await openNewForm('emergence');
     const timeMs = Date.parse(CURRENT_TIME);
     await emitFix(app);
     app.dependencies.clock.setTimeMs(timeMs - 3 * 86_400_000);
@@ -110,7 +110,7 @@ describe('failure cases', () => {
   test.each(['', 'Half filled'])(
     'the app is killed behind the camera with notes %j: the form comes back',
     async notes => {
-      const app = await openNewForm('Emergence');
+      const app = await openNewForm('emergence');
       await enterText('Notes', notes);
       jest
         .spyOn(app.dependencies.photoPicker, 'pickPhotos')
@@ -130,7 +130,7 @@ describe('failure cases', () => {
 });
 
 test('a form opened before the session ends is saved for its account, not as a guest draft', async () => {
-  const app = await openNewForm('Emergence', {role: 'citizen'});
+  const app = await openNewForm('emergence', {role: 'citizen'});
   await emitFix(app);
   await runAndFlush(app.stores.session.getState().signOut);
   await pressControl('Save');
@@ -142,28 +142,28 @@ test('a form opened before the session ends is saved for its account, not as a g
 
 describe('leaving', () => {
   test('an unchanged form closes without a question, and stores nothing', async () => {
-    const app = await openNewForm('Emergence');
+    const app = await openNewForm('emergence');
     await pressControl('Camera');
     await pressControl('Back');
-    expect(screen.getByText('What did you see?')).toBeVisible();
+    expect(screen.getByText('New observation')).toBeVisible();
     expect(getStoredForm(app)).toBeNull();
     expect(app.dependencies.locationProvider.getWatcherCount()).toBe(0);
   });
 
   test('a changed form asks first', async () => {
-    const app = await openNewForm('Emergence');
+    const app = await openNewForm('emergence');
     await enterText('Notes', 'Two dogs');
     await pressControl('Back');
     await pressControl('Keep editing');
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Two dogs');
     await pressControl('Back');
     await pressControl('Discard');
-    expect(screen.getByText('What did you see?')).toBeVisible();
+    expect(screen.getByText('New observation')).toBeVisible();
     expect(getStoredForm(app)).toBeNull();
   });
 
   test('a form kept for later survives the saving of another', async () => {
-    const app = await openNewForm('Nest');
+    const app = await openNewForm('nest');
     await enterText('Notes', 'First');
     await pressControl('Back');
     await pressControl('Finish later');
@@ -190,7 +190,7 @@ describe('leaving', () => {
   });
 
   test('a GPS fix after Save does not store the form again', async () => {
-    const app = await openNewForm('Track');
+    const app = await openNewForm('track');
     await pressControl('Type coordinates');
     await enterText('Latitude and longitude', '10.5, -83.5');
     await pressControl('Symmetric', 'radio');

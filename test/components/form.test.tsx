@@ -33,7 +33,7 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('fields', () => {
   test('shows a number error on blur, keeps the text and offers the conversion', async () => {
-    await openNewForm('Live turtle');
+    await openNewForm('live');
     await enterText('Shell length', '1,2 m');
     expect(screen.queryByText('Enter this in cm.')).toBeNull();
     await runAndFlush(() =>
@@ -46,7 +46,7 @@ describe('fields', () => {
   });
 
   test('with location denied, opens the settings and corrects swapped coordinates', async () => {
-    const app = await openNewForm('Emergence');
+    const app = await openNewForm('emergence');
     const openAppSettings = jest.spyOn(
       app.dependencies.systemUi,
       'openAppSettings',
@@ -72,7 +72,7 @@ describe('fields', () => {
   });
 
   test('shows advice for a stranded, injured or dead turtle, and the history of a known tag', async () => {
-    await openNewForm('Live turtle', {
+    await openNewForm('live', {
       observations: [
         {
           type: 'live',
@@ -96,7 +96,7 @@ describe('fields', () => {
   });
 
   test('derives both percentages as counts change, and saves conflicting counts', async () => {
-    const app = await openNewForm('Excavation', {role: 'scientist'});
+    const app = await openNewForm('excavation', {role: 'scientist'});
     await emitFix(app);
     expect(screen.getByTestId('hatchingSuccessPct')).toHaveTextContent(/—/);
     await enterText('Hatched shells', '22');
@@ -130,18 +130,18 @@ describe('fields', () => {
 
 describe('render counts', () => {
   test.each([
-    ['Excavation', 'Hatched shells', {InputBox: 1, LabeledField: 0}],
-    ['Live turtle', 'Notes', {InputBox: 1, LabeledField: 1}],
-  ])(
+    ['excavation', 'Hatched shells', {InputBox: 1, LabeledField: 0}],
+    ['live', 'Notes', {InputBox: 1, LabeledField: 1}],
+  ] as const)(
     'a keystroke in the %s form renders only %s',
-    async (typeLabel, label, expectedCounts) => {
+    async (type, label, expectedCounts) => {
       const spies = {
         InputBox: jest.spyOn(inputBoxModule, 'InputBox'),
         LabeledField: jest.spyOn(labeledFieldModule, 'LabeledField'),
         Button: jest.spyOn(buttonModule, 'Button'),
         AppHeader: jest.spyOn(appHeaderModule, 'AppHeader'),
       };
-      const app = await openNewForm(typeLabel, {
+      const app = await openNewForm(type, {
         role: 'scientist',
         observations: [NEST],
       });
@@ -174,7 +174,7 @@ describe('species order', () => {
     within(screen.getByLabelText('Species')).getAllByRole('radio')[0];
 
   test('follows a late fix, and ignores a tap that was aimed at the previous order', async () => {
-    const app = await openNewForm('Live turtle');
+    const app = await openNewForm('live');
     expect(getFirstSpecies()).toHaveTextContent('Flatback');
     app.dependencies.clock.advanceTime(3000);
     await emitFix(app);
@@ -187,7 +187,7 @@ describe('species order', () => {
   });
 
   test('stays fixed once a touch has started', async () => {
-    const app = await openNewForm('Live turtle');
+    const app = await openNewForm('live');
     await runAndFlush(() => fireEvent(getFirstSpecies(), 'pressIn'));
     await emitFix(app);
     expect(getFirstSpecies()).toHaveTextContent('Flatback');
@@ -196,7 +196,7 @@ describe('species order', () => {
 
 describe('nest follow-up', () => {
   test('a nested track leads to a prefilled nest, and is linked to it', async () => {
-    const app = await openNewForm('Track');
+    const app = await openNewForm('track');
     await emitFix(app);
     await pressControl(/^Date,/);
     await confirmPicker('2026-12-20');
@@ -219,7 +219,7 @@ describe('nest follow-up', () => {
   });
 
   test('offers a nearby nest, whose link can be removed and added again', async () => {
-    const app = await openNewForm('Emergence', {observations: [NEST]});
+    const app = await openNewForm('emergence', {observations: [NEST]});
     await emitFix(app);
     await pressControl('Link');
     await pressControl('Remove the link to this nest');

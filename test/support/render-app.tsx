@@ -66,6 +66,18 @@ export async function enterText(label: string | RegExp, text: string) {
 
 /** Renders `App` on fake dependencies and the fake API, and waits for its first screen. */
 export async function renderApp(options: RenderAppOptions = {}) {
+  // The tab navigator sets state from a timeout, which would fire outside act().
+  jest.useFakeTimers({
+    doNotFake: [
+      'Date',
+      'clearImmediate',
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'setImmediate',
+    ],
+  });
   const fakeApi = createFakeApi(
     async file => new Uint8Array(await file.arrayBuffer()),
   );
