@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConfirmationDialog} from '../generic/ConfirmationDialog';
 import {MapButton} from './MapControls';
-import type {MapSource} from './use-map-source';
+import {type MapSource, SDK_VENDOR_NAME} from './use-map-source';
 
 /** Switches to the detailed map, after telling the user who will see the area. */
 export function DetailedMapButton({
@@ -33,7 +33,7 @@ export function DetailedMapButton({
         <ConfirmationDialog
           title={t('map.detailedMap.consentTitle')}
           message={t('map.detailedMap.consentMessage', {
-            provider: providerName,
+            providers: [...new Set([providerName, SDK_VENDOR_NAME])].join(', '),
           })}
           confirmLabel={t('map.detailedMap.confirm')}
           onConfirm={async () => setIsDetailRequested(true)}

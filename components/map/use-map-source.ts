@@ -12,6 +12,9 @@ import {useDependencies, useSyncStatus} from '../app-context';
 /** The map view does not report when a tile has loaded, so its cache is polled. */
 const TILE_POLL_INTERVAL_MS = 400;
 
+/** The vendor of the map SDK, which also runs under custom tiles. */
+export const SDK_VENDOR_NAME = Platform.OS === 'ios' ? 'Apple' : 'Google';
+
 export interface MapSource {
   kind: 'coastline' | 'tiles' | 'platform';
   /** Who serves the detailed map; null when it cannot be offered. */
@@ -22,7 +25,7 @@ export interface MapSource {
 
 function getProviderName(tileUrl: string | null): string {
   if (tileUrl === null) {
-    return Platform.OS === 'ios' ? 'Apple' : 'Google';
+    return SDK_VENDOR_NAME;
   }
   return tileUrl.replace(/^\w+:\/\/(?:[^/]*@)?|[:/?].*$/g, '');
 }

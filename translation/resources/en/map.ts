@@ -23,7 +23,7 @@ export const map = {
     hide: 'Back to the private map',
     consentTitle: 'Load the detailed map?',
     consentMessage:
-      'It comes from {{provider}}, who will see the area you look at, and so roughly where a nest is. The coastline map is stored on your phone and tells no one.',
+      'Its providers ({{providers}}) can see the area you look at, and so roughly where a nest is. The coastline map is stored on your phone and tells no one.',
     confirm: 'Load the map',
     cachedOnly: 'Offline: only the areas you have already viewed are shown.',
     offline:

@@ -25,7 +25,7 @@ export const map: typeof english = {
     hide: 'Volver al mapa privado',
     consentTitle: '¿Cargar el mapa detallado?',
     consentMessage:
-      'Lo proporciona {{provider}}, que verá la zona que miras y, por tanto, más o menos dónde hay un nido. El mapa de costas está guardado en tu teléfono y no revela nada.',
+      'Sus proveedores ({{providers}}) pueden ver la zona que miras y, por tanto, más o menos dónde hay un nido. El mapa de costas está guardado en tu teléfono y no revela nada.',
     confirm: 'Cargar el mapa',
     cachedOnly: 'Sin conexión: solo se muestran las zonas que ya has visto.',
     offline:

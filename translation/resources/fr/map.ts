@@ -25,7 +25,7 @@ export const map: typeof english = {
     hide: 'Revenir à la carte privée',
     consentTitle: 'Charger la carte détaillée ?',
     consentMessage:
-      'Elle est fournie par {{provider}}, qui verra la zone que vous regardez, et donc à peu près où se trouve un nid. La carte des côtes est stockée sur votre téléphone et ne révèle rien.',
+      'Ses fournisseurs ({{providers}}) peuvent voir la zone que vous regardez, et donc à peu près où se trouve un nid. La carte des côtes est stockée sur votre téléphone et ne révèle rien.',
     confirm: 'Charger la carte',
     cachedOnly: 'Hors ligne : seules les zones déjà consultées sont affichées.',
     offline:
