@@ -89,6 +89,7 @@ export function FormFields(): ReactElement {
         isGpsRequested={values.isGpsRequested}
         hasCiphertext={values.initialInput?.location === null}
         isFixLate={isFixLaterThanObservation(values)}
+        photoCount={values.photos.length}
         error={errors.location}
       />
       {isSpeciesFirst && speciesField}

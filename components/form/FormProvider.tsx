@@ -65,18 +65,10 @@ export function FormProvider({
     'editing' | 'saveRequested' | 'offeringNest' | 'saved'
   >('editing');
 
-  const {
-    values,
-    errors,
-    submitCount,
-    isSubmitting,
-    getValues,
-    updateValues,
-    setFieldTouched,
-    submitForm,
-  } = useFormValues(initialValues, validValues =>
+  const form = useFormValues(initialValues, validValues =>
     runAction(() => saveForm(validValues)),
   );
+  const {values, getValues, updateValues, setFieldTouched, submitForm} = form;
   const isChanged = isRestored || hasUserChanges(values, initialValues);
   const persistence = useFormPersistence(values, isChanged);
   const [photoImport, addPhotos] = usePhotoImport({
@@ -129,14 +121,14 @@ export function FormProvider({
     }),
     [addPhotos, getValues, setFieldTouched, updateValues],
   );
-  const isSaving = isSubmitting || phase !== 'editing';
+  const isSaving = form.isSubmitting || phase !== 'editing';
   return (
     <FormActionsContext value={actions}>
       <FormStateContext
         value={{
           values,
-          errors,
-          submitCount,
+          errors: form.errors,
+          submitCount: form.submitCount,
           photoImport,
           isSaving,
           saveErrorMessage: errorMessage,

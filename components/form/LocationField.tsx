@@ -33,6 +33,7 @@ interface LocationFieldProps extends Pick<
   /** True when editing a record whose position only another device can show. */
   hasCiphertext: boolean;
   isFixLate: boolean;
+  photoCount: number;
   error: FormError | undefined;
 }
 
@@ -59,7 +60,7 @@ export const LocationField = memo((props: LocationFieldProps): ReactElement => {
   const {location, coordinateText, isGpsRequested, isFixLate, error} = props;
   const {t} = useTranslation();
   const {updateValues, setFieldTouched} = useFormActions();
-  const {isSearching, errorCode, requestFix} = useGpsFix();
+  const {isSearching, errorCode, requestFix} = useGpsFix(props.photoCount);
   const errorMessage = useErrorMessage(error);
   const inputRef = useRef<TextInput>(null);
   const [editor, setEditor] = useState<'map' | 'text' | null>(null);

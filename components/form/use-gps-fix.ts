@@ -18,8 +18,12 @@ interface GpsFix {
   requestFix(): void;
 }
 
+function getErrorCode(acquisition: Acquisition): LocationFailureCode | null {
+  return acquisition.status === 'idle' ? acquisition.errorCode : null;
+}
+
 /** Feeds GPS fixes to the form: automatically for a new record, and on request. */
-export function useGpsFix(): GpsFix {
+export function useGpsFix(photoCount: number): GpsFix {
   const dependencies = useDependencies();
   const {getValues, updateValues} = useFormActions();
   const [acquisition, setAcquisition] = useState<Acquisition>(() =>
@@ -35,9 +39,19 @@ export function useGpsFix(): GpsFix {
       });
     }
   }, [acquisition, dependencies, updateValues]);
+
+  // Android sends no fixes to an app behind the camera, so that timeout is retried.
+  useEffect(() => {
+    if (needsAutomaticFix(getValues(), dependencies.clock.getTimeMs())) {
+      setAcquisition(current =>
+        getErrorCode(current) === 'timeout' ? {status: 'searching'} : current,
+      );
+    }
+  }, [dependencies, getValues, photoCount]);
+
   return {
     isSearching: acquisition.status === 'searching',
-    errorCode: acquisition.status === 'idle' ? acquisition.errorCode : null,
+    errorCode: getErrorCode(acquisition),
     requestFix() {
       updateValues(values => ({...values, isGpsRequested: true}));
       setAcquisition({status: 'searching'});

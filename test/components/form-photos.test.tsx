@@ -122,6 +122,14 @@ test('discarding during an import leaves no file', async () => {
   expect([...photoFiles.keys(), ...temporaryFiles.keys()]).toEqual([]);
 });
 
+test('a GPS timeout behind the camera is retried when the photo arrives', async () => {
+  const app = await openNewForm('emergence');
+  await runAndFlush(() => app.dependencies.clock.advanceTime(90_000));
+  await pickPhotos(app, PLAIN_PHOTO);
+  await emitFix(app);
+  expect(screen.getByText(/accurate to 6/)).toBeVisible();
+});
+
 test('a denied camera shows a notice, and the record saves without photos', async () => {
   const app = await openNewForm('emergence');
   await emitFix(app);
