@@ -12,7 +12,7 @@ import type {PasswordHasher} from './password-hasher';
 import {PhotoStore} from './photos/photo-store';
 import {getOrInsertMetadata} from './repositories/metadata-repository';
 
-export interface ServerDependencies {
+interface ServerDependencies {
   settings: Settings;
   logger: FastifyBaseLogger;
   passwordHasher: PasswordHasher;

@@ -10,7 +10,7 @@ import {registerRoutes} from './routes';
 import {completeInterruptedErasures} from './services/erasure-service';
 import {HOUR_MS} from './time';
 
-export interface ServerOptions {
+interface ServerOptions {
   /** Defaults to standard output. */
   logStream?: LogStream;
   passwordHasher?: PasswordHasher;

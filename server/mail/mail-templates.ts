@@ -1,7 +1,7 @@
 import type {Language} from '../../models/language';
 import {RESET_CODE_LIFETIME_MINUTES} from '../../models/limits';
 
-export interface MailContent {
+interface MailContent {
   subject: string;
   paragraphs: string[];
 }

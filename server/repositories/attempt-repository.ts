@@ -1,7 +1,7 @@
 import type {Database} from 'better-sqlite3';
 import {getStatement} from '../database/statements';
 
-export interface AttemptCounterKey {
+interface AttemptCounterKey {
   emailHash: Buffer;
   scope: string;
 }

@@ -5,7 +5,7 @@ import {getStatement} from '../database/statements';
 import {insertAccountDocument} from './document-repository';
 
 /** A user with the columns that no response contains. */
-export interface Account {
+interface Account {
   user: User;
   email: string;
   passwordHash: string;

@@ -20,12 +20,16 @@ export interface AttemptLimit {
   windowMs: number;
 }
 
+function hashEmail(context: ServerContext, email: string): Buffer {
+  return context.computeKeyedHash('attempt-email', email);
+}
+
 export function assertBelowAttemptLimits(
   context: ServerContext,
   email: string,
   limits: AttemptLimit[],
 ): void {
-  const emailHash = context.computeKeyedHash('attempt-email', email);
+  const emailHash = hashEmail(context, email);
   const nowMs = context.getNowMs();
   for (const {scope, description, maxAttemptCount, windowMs} of limits) {
     const counter = findAttemptCounter(
@@ -53,7 +57,7 @@ export function recordAttempt(
   email: string,
   limits: AttemptLimit[],
 ): void {
-  const emailHash = context.computeKeyedHash('attempt-email', email);
+  const emailHash = hashEmail(context, email);
   const nowMs = context.getNowMs();
   deleteExpiredAttemptCounters(context.database, nowMs);
   for (const {scope, windowMs} of limits) {
@@ -67,8 +71,5 @@ export function recordAttempt(
 
 /** Must run inside a write. */
 export function clearAttempts(context: ServerContext, email: string): void {
-  deleteAttemptCounters(
-    context.database,
-    context.computeKeyedHash('attempt-email', email),
-  );
+  deleteAttemptCounters(context.database, hashEmail(context, email));
 }

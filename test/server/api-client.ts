@@ -134,5 +134,3 @@ export async function signUpUser(
     userId: body.user.id as string,
   });
 }
-
-export type TestUser = Awaited<ReturnType<typeof signUpUser>>;

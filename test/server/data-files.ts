@@ -3,7 +3,7 @@ import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import {getPhotoDirectory} from '../../server/data-directory';
 
-export function listFiles(directory: string): string[] {
+function listFiles(directory: string): string[] {
   return readdirSync(directory, {recursive: true, withFileTypes: true})
     .filter(entry => entry.isFile())
     .map(entry => path.join(entry.parentPath, entry.name));

@@ -16,10 +16,10 @@ const stepArbitrary = fc.record({
   action: fc.constantFrom('insert', 'insert', 'insert', 'update', 'delete'),
   recordIndex: fc.nat(),
   padding: fc.constantFrom('a', 'ā', '亀'),
-  paddingLength: fc.nat(980),
+  repeatCount: fc.integer({min: 1, max: 20}),
 });
 
-// With notes in an ordinary column, this workload leaves deleted notes in the
+// With content in an ordinary column, this workload leaves deleted notes in the
 // file despite secure_delete and a truncating checkpoint.
 test('the file holds exactly the current notes after 10,000 inserts, edits and deletions', () => {
   const dataDirectory = createTemporaryDirectory();
@@ -34,10 +34,12 @@ test('the file holds exactly the current notes after 10,000 inserts, edits and d
       unbiased: true,
     }).forEach((step, stepIndex) => {
       const change = {ownerId, ...advanceOwnerCounters(database, ownerId, 0)};
-      const notes = `<note ${stepIndex}>${step.padding.repeat(step.paddingLength)}`;
+      const notes = `<note ${stepIndex}>${step.padding}`.repeat(
+        step.repeatCount,
+      );
       const index = step.recordIndex % records.length;
       if (step.action === 'insert' || records.length === 0) {
-        const payload = buildPayload('live', {notes});
+        const payload = buildPayload('track', {notes});
         records.push({
           payload,
           rowId: insertObservation(database, change, payload),
@@ -56,6 +58,7 @@ test('the file holds exactly the current notes after 10,000 inserts, edits and d
   database.transaction(() => {
     records
       .filter((_, index) => index % 4 !== 0)
+      .sort((left, right) => (left.rowId % 97) - (right.rowId % 97))
       .forEach(({rowId}) => deleteObservationRow(database, rowId));
   })();
   const storedNotes = retainedPayloads.map(
