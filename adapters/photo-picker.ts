@@ -16,8 +16,16 @@ export interface PhotoPickerLibraries {
 /** A lower `quality` or a maximum size makes the picker re-encode, which drops the metadata. */
 const ORIGINAL_PHOTO_OPTIONS = {mediaType: 'photo', quality: 1} as const;
 
-function createPickedResult(uris: string[]): PhotoPickerResult {
-  return uris.length > 0 ? {status: 'picked', uris} : {status: 'unavailable'};
+/** `copyUris` has an undefined entry for each photo whose copy failed. */
+function createPickedResult(
+  copyUris: (string | undefined)[],
+  excessCount = 0,
+): PhotoPickerResult {
+  const uris = copyUris.filter(uri => uri !== undefined);
+  const failedCount = copyUris.length - uris.length;
+  return uris.length > 0
+    ? {status: 'picked', uris, excessCount, failedCount}
+    : {status: 'unavailable'};
 }
 
 function convertResponse({
@@ -34,7 +42,7 @@ function convertResponse({
   // A cloud-only photo picked offline has a URI but no file. In a mixed
   // selection its URI is kept, so that the caller reports it as unreadable.
   return assets.some(asset => asset.fileSize)
-    ? createPickedResult(assets.flatMap(asset => asset.uri ?? []))
+    ? createPickedResult(assets.map(asset => asset.uri))
     : {status: 'unavailable'};
 }
 
@@ -50,18 +58,16 @@ async function pickAndroidDocuments(
     type: 'image/*',
     allowMultiSelection: selectionLimit > 1,
   });
-  const uris: string[] = [];
+  const copyUris: (string | undefined)[] = [];
   for (const {uri} of documents.slice(0, selectionLimit)) {
     // Each call copies into a new directory, so `fileName` cannot collide.
     const [copy] = await documentPicker.keepLocalCopy({
       files: [{uri, fileName: 'photo'}],
       destination: 'cachesDirectory',
     });
-    if (copy.status === 'success') {
-      uris.push(copy.localUri);
-    }
+    copyUris.push(copy.status === 'success' ? copy.localUri : undefined);
   }
-  return createPickedResult(uris);
+  return createPickedResult(copyUris, documents.length - copyUris.length);
 }
 
 export function createPhotoPicker(

@@ -44,7 +44,14 @@ export type PhotoSource = 'camera' | 'library';
 
 export type PhotoPickerResult =
   /** `uris` are temporary copies, owned by the app, with their metadata intact. */
-  | {status: 'picked'; uris: string[]}
+  | {
+      status: 'picked';
+      uris: string[];
+      /** Selected photos past `selectionLimit`, which were not copied. */
+      excessCount: number;
+      /** Selected photos whose copy failed. */
+      failedCount: number;
+    }
   | {status: 'cancelled' | 'permission_denied' | 'unavailable'};
 
 export interface PhotoPicker {

@@ -99,9 +99,10 @@ export function FormProvider({
 
   // A requested save waits for the import. If a photo fails meanwhile, the form
   // stays open to say so.
-  const [lastFailure, setLastFailure] = useState(photoImport.failure);
-  if (photoImport.failure !== lastFailure) {
-    setLastFailure(photoImport.failure);
+  const hasPhotoFailure = photoImport.failures.length > 0;
+  const [hadPhotoFailure, setHadPhotoFailure] = useState(false);
+  if (hasPhotoFailure !== hadPhotoFailure) {
+    setHadPhotoFailure(hasPhotoFailure);
     setPhase('editing');
   }
   useEffect(() => {

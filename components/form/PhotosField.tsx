@@ -42,7 +42,7 @@ export const PhotosField = memo(
   }: PhotosFieldProps): ReactElement => {
     const {t} = useTranslation();
     const {addPhotos} = useFormActions();
-    const {isBusy, pendingCount, failure, lastSource} = status;
+    const {isBusy, pendingCount, failures, lastSource} = status;
     const tileCount = photos.length + pendingCount;
     // A photo from the camera needs no location: the GPS fix is where it was taken.
     const isLocationMissing =
@@ -88,16 +88,20 @@ export const PhotosField = memo(
             label={t('form.photos.noLocation', {count: photos.length})}
           />
         )}
-        {failure && (
+        {failures.map(failure => (
           <DeviceFailureNotice
+            key={failure.code}
             isPermissionDenied={failure.code === 'permission_denied'}
             message={
               'source' in failure
                 ? t(`form.photos.${failure.code}.${failure.source}`)
-                : t(`form.photos.${failure.code}`, {count: failure.count})
+                : t(`form.photos.${failure.code}`, {
+                    count: failure.count,
+                    max: MAX_PHOTO_COUNT,
+                  })
             }
           />
-        )}
+        ))}
         <NoFlashReminder />
       </FieldContainer>
     );

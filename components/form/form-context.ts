@@ -7,13 +7,13 @@ export type UpdateValues = (update: (values: FormValues) => FormValues) => void;
 
 export type PhotoFailure =
   | {code: 'permission_denied' | 'unavailable'; source: PhotoSource}
-  | {code: 'unreadable' | 'storage_failed'; count: number};
+  | {code: 'unreadable' | 'storage_failed' | 'over_limit'; count: number};
 
 export interface PhotoImportStatus {
   /** True from the opening of the picker until the last photo is attached. */
   isBusy: boolean;
   pendingCount: number;
-  failure: PhotoFailure | null;
+  failures: PhotoFailure[];
   /** Where the latest attached photo came from. */
   lastSource: PhotoSource | null;
 }

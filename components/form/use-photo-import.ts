@@ -23,7 +23,7 @@ interface PhotoImportOptions extends Pick<
 const IDLE_STATUS: PhotoImportStatus = {
   isBusy: false,
   pendingCount: 0,
-  failure: null,
+  failures: [],
   lastSource: null,
 };
 
@@ -43,7 +43,7 @@ export function usePhotoImport({
   );
 
   const pickAndImportPhotos = useCallback(
-    async (source: PhotoSource): Promise<PhotoFailure | null> => {
+    async (source: PhotoSource): Promise<PhotoFailure[]> => {
       // Android can kill the app behind the camera.
       await persistence.storeForm(getValues()).catch(() => undefined);
       const result = await dependencies.photoPicker
@@ -51,11 +51,15 @@ export function usePhotoImport({
         .catch(() => ({status: 'unavailable'}) as const);
       if (result.status !== 'picked') {
         return result.status === 'cancelled'
-          ? null
-          : {code: result.status, source};
+          ? []
+          : [{code: result.status, source}];
       }
 
-      const errorCodes = [];
+      const failureCounts = {
+        unreadable: result.failedCount,
+        storage_failed: 0,
+        over_limit: result.excessCount,
+      };
       for (const [index, uri] of result.uris.entries()) {
         updateStatus({pendingCount: result.uris.length - index});
         try {
@@ -69,13 +73,13 @@ export function usePhotoImport({
             updateStatus({lastSource: source});
           }
         } catch (error) {
-          errorCodes.push(getErrorCode(error));
+          const code = getErrorCode(error);
+          failureCounts[code === 'storage_failed' ? code : 'unreadable'] += 1;
         }
       }
-      const code = errorCodes.includes('storage_failed')
-        ? 'storage_failed'
-        : 'unreadable';
-      return errorCodes.length > 0 ? {code, count: errorCodes.length} : null;
+      return (['unreadable', 'storage_failed', 'over_limit'] as const)
+        .map(code => ({code, count: failureCounts[code]}))
+        .filter(({count}) => count > 0);
     },
     [dependencies, getValues, persistence, updateStatus, updateValues],
   );
@@ -86,10 +90,10 @@ export function usePhotoImport({
         return;
       }
       isBusyRef.current = true;
-      updateStatus({isBusy: true, failure: null});
-      const failure = await pickAndImportPhotos(source);
+      updateStatus({isBusy: true, failures: []});
+      const failures = await pickAndImportPhotos(source);
       isBusyRef.current = false;
-      updateStatus({isBusy: false, pendingCount: 0, failure});
+      updateStatus({isBusy: false, pendingCount: 0, failures});
     },
     [pickAndImportPhotos, updateStatus],
   );

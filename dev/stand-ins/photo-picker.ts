@@ -33,11 +33,13 @@ export function createPhotoPicker(controls: DeviceControlsStore): PhotoPicker {
         return {status: 'permission_denied'};
       }
       const files = await selectFiles(source, selectionLimit !== 1);
-      // As in the native picker, a `selectionLimit` of 0 means unlimited.
       const uris = files
-        .slice(0, selectionLimit || undefined)
+        .slice(0, selectionLimit)
         .map(file => URL.createObjectURL(file));
-      return uris.length > 0 ? {status: 'picked', uris} : {status: 'cancelled'};
+      const excessCount = files.length - uris.length;
+      return uris.length > 0
+        ? {status: 'picked', uris, excessCount, failedCount: 0}
+        : {status: 'cancelled'};
     },
   };
 }

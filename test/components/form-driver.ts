@@ -55,7 +55,12 @@ export async function pickPhotos(
   const uris = photos.map(bytes =>
     bytes ? fileSystem.writeTemporaryFile(bytes) : 'file:///cache/missing.jpg',
   );
-  photoPicker.queuedResults.push({status: 'picked', uris});
+  photoPicker.queuedResults.push({
+    status: 'picked',
+    uris,
+    excessCount: 0,
+    failedCount: 0,
+  });
   await pressControl('Library');
 }
 

@@ -110,6 +110,24 @@ test('limits the picker to 6 photos, and deletes the files of a removed one', as
   expect(app.dependencies.fileSystem.photoFiles.size).toBe(10);
 });
 
+test('reports the photos that the picker could not copy and those past the limit', async () => {
+  const {dependencies} = await openNewForm('emergence');
+  dependencies.photoPicker.queuedResults.push({
+    status: 'picked',
+    uris: [dependencies.fileSystem.writeTemporaryFile(PLAIN_PHOTO)],
+    excessCount: 2,
+    failedCount: 5,
+  });
+  await pressControl('Library');
+  expect(screen.getByText('1 / 6')).toBeVisible();
+  expect(screen.getByText(/^5 photos could not be read/)).toBeVisible();
+  expect(
+    screen.getByText(
+      '2 photos were not added: an observation holds 6 at most.',
+    ),
+  ).toBeVisible();
+});
+
 test('discarding during an import leaves no file', async () => {
   const app = await openNewForm('emergence');
   await pickPhotos(app, PLAIN_PHOTO);

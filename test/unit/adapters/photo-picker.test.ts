@@ -50,8 +50,13 @@ test.each<[ImagePickerResponse, object]>([
   [{errorCode: 'others'}, {status: 'unavailable'}],
   [{assets: [CLOUD_ONLY_ASSET]}, {status: 'unavailable'}],
   [
-    {assets: [ASSET, CLOUD_ONLY_ASSET]},
-    {status: 'picked', uris: [ASSET.uri, CLOUD_ONLY_ASSET.uri]},
+    {assets: [ASSET, CLOUD_ONLY_ASSET, {}]},
+    {
+      status: 'picked',
+      uris: [ASSET.uri, CLOUD_ONLY_ASSET.uri],
+      excessCount: 0,
+      failedCount: 1,
+    },
   ],
 ])('converts the response %j', async (response, expectedResult) => {
   const {picker} = createFakeDevice(false, response);
@@ -85,14 +90,16 @@ test('a capture is not saved to the shared gallery', async () => {
 });
 
 describe('the Android library', () => {
-  test('copies readable documents up to the limit, without the media permission too', async () => {
+  test('copies readable documents up to the limit and counts the others, without the media permission too', async () => {
     const {picker, pick, permissionsAndroid} = createFakeDevice(true);
     pick.mockResolvedValue(
-      ['a', 'offline', 'b', 'c'].map(name => ({uri: `content://${name}`})),
+      ['a', 'offline', 'b', 'c', 'd'].map(name => ({uri: `content://${name}`})),
     );
     expect(await picker.pickPhotos('library', 3)).toEqual({
       status: 'picked',
       uris: ['file:///cachesDirectory/a', 'file:///cachesDirectory/b'],
+      excessCount: 2,
+      failedCount: 1,
     });
     expect(permissionsAndroid.request).toHaveBeenCalledWith(
       'android.permission.ACCESS_MEDIA_LOCATION',

@@ -35,6 +35,10 @@ export const form = {
       'A photo could not be stored. Free some space on your phone, then add it again.',
     storage_failed_other:
       '{{count}} photos could not be stored. Free some space on your phone, then add them again.',
+    over_limit_one:
+      'A photo was not added: an observation holds {{max}} at most.',
+    over_limit_other:
+      '{{count}} photos were not added: an observation holds {{max}} at most.',
     permission_denied: {
       camera:
         'Honulog has no access to the camera. Allow it in the phone’s settings, or save without a photo.',

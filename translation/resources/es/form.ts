@@ -38,6 +38,10 @@ export const form: typeof english = {
       'No se pudo guardar una foto. Libera espacio en el teléfono y añádela de nuevo.',
     storage_failed_other:
       'No se pudieron guardar {{count}} fotos. Libera espacio en el teléfono y añádelas de nuevo.',
+    over_limit_one:
+      'No se añadió una foto: una observación admite {{max}} como máximo.',
+    over_limit_other:
+      'No se añadieron {{count}} fotos: una observación admite {{max}} como máximo.',
     permission_denied: {
       camera:
         'Honulog no tiene acceso a la cámara. Permítelo en los ajustes del teléfono o guarda sin foto.',

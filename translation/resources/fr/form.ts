@@ -38,6 +38,10 @@ export const form: typeof english = {
       'Une photo n’a pas pu être stockée. Libérez de l’espace, puis ajoutez-la de nouveau.',
     storage_failed_other:
       '{{count}} photos n’ont pas pu être stockées. Libérez de l’espace, puis ajoutez-les de nouveau.',
+    over_limit_one:
+      'Une photo n’a pas été ajoutée : une observation en contient {{max}} au plus.',
+    over_limit_other:
+      '{{count}} photos n’ont pas été ajoutées : une observation en contient {{max}} au plus.',
     permission_denied: {
       camera:
         'Honulog n’a pas accès à l’appareil photo. Autorisez-le dans les réglages du téléphone, ou enregistrez sans photo.',
