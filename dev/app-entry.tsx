@@ -17,6 +17,7 @@ import {
 import {seedDevice} from './seed/seed-device';
 import type {DeviceSeed} from './seed/seed-types';
 import {openDeviceDatabase} from './stand-ins/device-database';
+import {simulateFontScale} from './stand-ins/font-scale';
 
 const IS_SEEDED_KEY = 'isSeeded';
 
@@ -42,6 +43,7 @@ async function startApp(container: Element): Promise<void> {
     await set(IS_SEEDED_KEY, true, device.database.metadata);
   }
 
+  simulateFontScale(controls);
   createRoot(container).render(
     <App dependencies={createBrowserDependencies({...device, controls})} />,
   );

@@ -34,7 +34,7 @@ export function createBrowserDependencies({
       backendAdapter,
       () => controls.getState().networkMode,
     ),
-    keyValueStorage: createKeyValueStorage(database.keyValues),
+    keyValueStorage: createKeyValueStorage(database.keyValues, controls),
     tokenStorage: createTokenStorage(database.keystore),
     locationProvider: createLocationProvider(controls),
     networkMonitor: createNetworkMonitor(controls),

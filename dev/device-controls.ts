@@ -14,6 +14,10 @@ export interface DeviceControls {
   gpsPosition: Coordinates;
   gpsAccuracyM: number;
   photoPermission: 'granted' | 'denied';
+  /** `full` fails every write; `unreadable` fails every read too. */
+  storageMode: 'available' | 'full' | 'unreadable';
+  /** The system's text size, where 1 is 100 %. */
+  fontScale: number;
   backend: Backend;
 }
 
@@ -28,6 +32,8 @@ export const DEFAULT_DEVICE_CONTROLS: DeviceControls = {
   gpsPosition: {latitude: -17.49862, longitude: -149.76021},
   gpsAccuracyM: 6,
   photoPermission: 'granted',
+  storageMode: 'available',
+  fontScale: 1,
   backend: 'server',
 };
 

@@ -88,6 +88,26 @@ export function Preview({
             }
           />
         </section>
+        <section>
+          <SegmentedControl
+            label="Text size"
+            value={String(controls.fontScale)}
+            labelByValue={{1: '100 %', 2: '200 %'}}
+            onChange={value =>
+              controlsStore.setState({fontScale: Number(value)})
+            }
+          />
+          <SegmentedControl
+            label="Storage"
+            value={controls.storageMode}
+            labelByValue={{
+              available: 'Available',
+              full: 'Full',
+              unreadable: 'Unreadable',
+            }}
+            onChange={storageMode => controlsStore.setState({storageMode})}
+          />
+        </section>
         <Logins />
         <Inbox backend={controls.backend} />
       </aside>

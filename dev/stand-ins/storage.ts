@@ -9,15 +9,32 @@ import {
   type UseStore,
 } from 'idb-keyval';
 import type {KeyValueStorage, TokenStorage} from '../../services/dependencies';
+import type {DeviceControls, DeviceControlsStore} from '../device-controls';
 
 /** Android stores a longer value, but its cursor window cannot read it back. */
 const MAX_READABLE_VALUE_LENGTH = 2 * 1024 * 1024;
 const TOKEN_KEY = 'token';
 
-export function createKeyValueStorage(store: UseStore): KeyValueStorage {
+export function createKeyValueStorage(
+  store: UseStore,
+  controls: DeviceControlsStore,
+): KeyValueStorage {
+  function assertStorageMode(
+    ...allowedModes: DeviceControls['storageMode'][]
+  ): void {
+    const {storageMode} = controls.getState();
+    if (!allowedModes.includes(storageMode)) {
+      throw new Error(`storageMode is "${storageMode}"`);
+    }
+  }
+
   return {
-    getAllKeys: () => keys<string>(store),
+    async getAllKeys() {
+      assertStorageMode('available', 'full');
+      return keys<string>(store);
+    },
     async getMany(requestedKeys) {
+      assertStorageMode('available', 'full');
       const values = await getMany<string | undefined>(requestedKeys, store);
       return Object.fromEntries(
         requestedKeys.map((key, index) => {
@@ -31,7 +48,10 @@ export function createKeyValueStorage(store: UseStore): KeyValueStorage {
         }),
       );
     },
-    setMany: entries => setMany(Object.entries(entries), store),
+    async setMany(entries) {
+      assertStorageMode('available');
+      await setMany(Object.entries(entries), store);
+    },
     removeMany: removedKeys => delMany(removedKeys, store),
   };
 }

@@ -14,7 +14,8 @@ export interface BrowserDeviceOptions {
   timeZone?: string;
   /** Starts the clock at this time, and lets `page.clock` move it. */
   time?: string | number | Date;
-  /** Network, GPS and photo permission. */
+  isMotionReduced?: boolean;
+  /** Network, GPS, photo permission, storage and text size. */
   controls?: Partial<DeviceControls>;
 }
 
@@ -41,6 +42,7 @@ export async function openBrowserDevice(
     locale: options.locale ?? 'en-US',
     timezoneId: options.timeZone ?? 'Pacific/Tahiti',
     colorScheme,
+    reducedMotion: options.isMotionReduced ? 'reduce' : 'no-preference',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   await context.addInitScript(
