@@ -7,9 +7,9 @@ import {
   type ObservationSummary,
   type SummaryOfType,
 } from './observation-summary';
-import {buildTagIndex, countTaggedTurtles} from './tagged-turtles';
+import {countTaggedTurtles, getTagIndex} from './tagged-turtles';
 
-export interface Totals {
+interface Totals {
   sightingCount: number;
   injuredSightingCount: number;
   maxCclCm: number | null;
@@ -93,7 +93,7 @@ function compareExcavations(first: Excavation, second: Excavation): number {
 }
 
 /** Keeps one excavation per `nestId`. An unlinked excavation is a nest of its own. */
-function selectNestExcavations(
+export function selectNestExcavations(
   observations: readonly ObservationSummary[],
 ): Excavation[] {
   const excavationsByNestId = new Map<string, Excavation>();
@@ -128,33 +128,53 @@ function computeMeanSuccess(
   };
 }
 
+/** Reads a run of records with the same date as one, which is fast on a sorted list. */
+function computeCalendarCounts(
+  observations: readonly ObservationSummary[],
+): Pick<Statistics, 'dayCount' | 'firstDate' | 'monthCounts' | 'yearGroups'> {
+  const runs: {date: CalendarDate; count: number}[] = [];
+  let currentRun: (typeof runs)[number] | undefined;
+  for (const {observedAt} of observations) {
+    if (!currentRun || !observedAt.startsWith(currentRun.date)) {
+      currentRun = {date: getCalendarDate(observedAt), count: 0};
+      runs.push(currentRun);
+    }
+    currentRun.count += 1;
+  }
+  const dates = new Set<CalendarDate>();
+  const countsByYear = new Map<string, number>();
+  const countsByMonth = new Map<string, number>();
+  for (const {date, count} of runs) {
+    const year = date.slice(0, 4);
+    const month = date.slice(5, 7);
+    dates.add(date);
+    countsByYear.set(year, (countsByYear.get(year) ?? 0) + count);
+    countsByMonth.set(month, (countsByMonth.get(month) ?? 0) + count);
+  }
+  return {
+    dayCount: dates.size,
+    firstDate: [...dates].sort()[0] ?? null,
+    monthCounts: MONTHS.map(key => ({key, count: countsByMonth.get(key) ?? 0})),
+    yearGroups: [...countsByYear]
+      .sort(
+        ([firstYear], [secondYear]) => Number(secondYear) - Number(firstYear),
+      )
+      .map(([key, count]) => ({dimension: 'year', key, count})),
+  };
+}
+
 export function computeStatistics(
   observations: readonly ObservationSummary[],
 ): Statistics {
-  const dateCounts = countByKey(observations, ({observedAt}) =>
-    getCalendarDate(observedAt),
-  );
-  const monthCounts = MONTHS.map(key => ({key, count: 0}));
-  let firstDate: CalendarDate | null = null;
-  for (const {key: date, count} of dateCounts) {
-    const monthCount = monthCounts[Number(date.slice(5, 7)) - 1];
-    if (monthCount) {
-      monthCount.count += count;
-    }
-    if (firstDate === null || date < firstDate) {
-      firstDate = date;
-    }
-  }
   const speciesGroups = listGroups(observations, 'species');
   const results = selectNestExcavations(observations).map(({details}) =>
     computeExcavationSuccess(details),
   );
   return {
     ...computeTotals(observations),
-    dayCount: dateCounts.length,
-    firstDate,
+    ...computeCalendarCounts(observations),
     speciesCount: speciesGroups.filter(({key}) => key !== 'unknown').length,
-    taggedTurtleCount: countTaggedTurtles(buildTagIndex(observations)),
+    taggedTurtleCount: countTaggedTurtles(getTagIndex(observations)),
     excavatedNestCount: results.length,
     hatchingSuccess: computeMeanSuccess(
       results.map(result => result.hatchingSuccessPct),
@@ -162,8 +182,6 @@ export function computeStatistics(
     emergenceSuccess: computeMeanSuccess(
       results.map(result => result.emergenceSuccessPct),
     ),
-    monthCounts,
-    yearGroups: listGroups(observations, 'year'),
     speciesGroups,
     typeGroups: listGroups(observations, 'type'),
     predatorCounts: countByKey(observations, ({type, details}) =>

@@ -1,4 +1,5 @@
 import {Command} from 'commander';
+import {parsePath} from './option-parsers';
 
 export const generateKeysCommand = new Command('generate-keys')
   .description(
@@ -7,6 +8,7 @@ export const generateKeysCommand = new Command('generate-keys')
   .requiredOption(
     '--output-directory <path>',
     'directory for public.pem and private.pem; existing keys are never overwritten',
+    parsePath,
   )
   .action(async ({outputDirectory}: {outputDirectory: string}) => {
     const {writeKeyPair} = await import('../operations/write-key-pair');

@@ -1,15 +1,16 @@
-import {Command, Option} from 'commander';
+import {Command} from 'commander';
 import {type Role, ROLES} from '../../models/roles';
+import {createChoiceParser} from './option-parsers';
 
 export const setRoleCommand = new Command('set-role')
   .description(
     'Set the role of an existing account. Reads DATA_DIR, and works while the server runs.',
   )
   .requiredOption('--email <address>', "the account's e-mail address")
-  .addOption(
-    new Option('--role <role>', 'the new role')
-      .choices(ROLES)
-      .makeOptionMandatory(),
+  .requiredOption(
+    '--role <role>',
+    `the new role: ${ROLES.join(', ')}`,
+    createChoiceParser(ROLES),
   )
   .action(async ({email, role}: {email: string; role: Role}) => {
     const {readSettings} = await import('../config');

@@ -1,7 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {
   mkdir,
-  open,
   opendir,
   readdir,
   readFile,
@@ -10,19 +9,10 @@ import {
 } from 'node:fs/promises';
 import path from 'node:path';
 import {getPhotoDirectory, getPhotoPath} from '../data-directory';
+import {syncDirectory} from '../sync-directory';
 
 const SHARD_NAME_PATTERN = /^[0-9a-f]{2}$/;
 const FILE_NAME_PATTERN = /^([0-9a-f]{32})\.jpg$/;
-
-/** A new directory entry is durable only after an fsync of the directory. */
-async function syncDirectory(directory: string): Promise<void> {
-  const handle = await open(directory, 'r');
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-}
 
 /** The photo files of a data directory. */
 export class PhotoStore {
