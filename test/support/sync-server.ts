@@ -1,4 +1,4 @@
-import {cpSync, readdirSync, rmSync} from 'node:fs';
+import {readdirSync, rmSync} from 'node:fs';
 import type {InjectOptions} from 'fastify';
 import {authenticationSchema} from '../../models/account';
 import {MAX_PAGE_SIZE} from '../../models/limits';
@@ -6,7 +6,7 @@ import {
   observationPageSchema,
   type StoredObservation,
 } from '../../models/observation-api';
-import {openExistingDatabase} from '../../server/database/open-database';
+import {createBackup, restoreBackup} from '../../server/backup/backups';
 import {
   createTemporaryDirectory,
   fastPasswordHasher,
@@ -42,15 +42,6 @@ export function createErrorResponse(
 /** The answer of a captive portal or a proxy. */
 export function createHtmlResponse(status: number): TestResponse {
   return {status, body: Buffer.from('<html>Accept the terms</html>')};
-}
-
-function copyDataDirectory(sourceDirectory: string): string {
-  const directory = createTemporaryDirectory();
-  cpSync(sourceDirectory, directory, {
-    recursive: true,
-    filter: file => !/(-shm|\.lock)$/.test(file),
-  });
-  return directory;
 }
 
 /** The real server, reached without a socket, with what sync tests ask of it. */
@@ -145,20 +136,19 @@ export class SyncServer {
     ).length;
   }
 
-  /** Call while no request is in flight. Returns the backup's directory. */
-  createBackup(): string {
-    const directory = copyDataDirectory(this.instance.dataDirectory);
+  /** Resolves with the backup's directory. */
+  async createBackup(): Promise<string> {
+    const directory = createTemporaryDirectory();
     this.backupDirectories.push(directory);
+    await createBackup(this.instance.dataDirectory, directory);
     return directory;
   }
 
   /** Replaces all data with the backup's and revokes every token. */
   async restoreBackup(backupDirectory: string): Promise<void> {
     await this.instance.stop();
-    const dataDirectory = copyDataDirectory(backupDirectory);
-    openExistingDatabase(dataDirectory, {readonly: false})
-      .exec('DELETE FROM tokens')
-      .close();
+    const dataDirectory = createTemporaryDirectory();
+    await restoreBackup(backupDirectory, dataDirectory);
     this.tokensByEmail.clear();
     this.instance = await startTestServer({
       passwordHasher: fastPasswordHasher,

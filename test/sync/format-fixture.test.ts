@@ -19,7 +19,7 @@ test.each(fileNames)('%s opens whole, and uploads whole', async fileName => {
   const {entries, photoFileNames, expectedState} = JSON.parse(
     readFileSync(path.join(FIXTURE_DIRECTORY, fileName), 'utf8'),
   );
-  const emptyBackup = server.createBackup();
+  const emptyBackup = await server.createBackup();
   const device = await createDevice();
   await device.setConnected(false);
   const {keyValueStorage, fileSystem} = device.dependencies;

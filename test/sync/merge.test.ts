@@ -249,7 +249,7 @@ describe('a server restored from an older backup', () => {
     const deletedId = await saveAndSync(device);
     device.interceptNextRequest(/^POST \/photos/, loseRequest);
     await saveAndSync(device, {photos: [await device.createPhoto()]});
-    const backup = server.createBackup();
+    const backup = await server.createBackup();
 
     await device.observations.deleteObservation(deletedId);
     await device.editObservation(editedId, {
@@ -290,7 +290,7 @@ describe('a server restored from an older backup', () => {
     'gets a lost edit back beside %d newer edits that reuse its revisions',
     async editCount => {
       const {first, second, email, id} = await createTwoDevices();
-      const backup = server.createBackup();
+      const backup = await server.createBackup();
       await editAndSync(first, id, {notes: 'lost'});
       await editAndSync(first, id, {speciesCode: 'Ei'});
       await server.restoreBackup(backup);
@@ -314,7 +314,7 @@ describe('a server restored from an older backup', () => {
   );
 
   test('gets the records of an account that it lacks when the address signs up again', async () => {
-    const backup = server.createBackup();
+    const backup = await server.createBackup();
     const {first, second, email, id} = await createTwoDevices();
     const photo = await first.createPhoto();
     await editAndSync(first, id, {photos: [photo]});

@@ -52,7 +52,7 @@ async function runSequence(
       case 'relaunch':
         return device.killApp();
       case 'create_backup':
-        backupDirectory = server.createBackup();
+        backupDirectory = await server.createBackup();
         return;
       case 'restore_backup':
         context.countEvent('restore_backup');
