@@ -4,6 +4,9 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  background: black;
+  /* The default value of `currentColor` in react-native-svg. */
+  color: black;
 }
 
 #root {

@@ -26,11 +26,12 @@ const IOS_ICON_SIZE_PX = 1024;
 const IOS_LAUNCH_LOGO_SIZE_PT = 136;
 const ICON_LOGO_SCALE = 0.7;
 
-const {light, dark} = THEMES;
+const {light, dark, night} = THEMES;
 const LOGO_COLOR = light.colors.onBrand;
 const ICON_BACKGROUND = light.colors.brand;
-/** A bright launch screen would light up a nesting beach, so the dark one is near black. */
-const DARK_LAUNCH_BACKGROUND = dark.colors.background;
+/** The system draws the launch screen before the night mode setting can be read. */
+const LAUNCH_BACKGROUND = night.colors.background;
+const LAUNCH_LOGO_COLOR = dark.colors.brand;
 
 async function writeOutput(
   file: string,
@@ -41,7 +42,7 @@ async function writeOutput(
   await writeFile(outputPath, content);
 }
 
-/** `cornerRadius` is in logo units; without it the image has no background. */
+/** `cornerRadius` is in logo units; without it the image is the launch logo, with no background. */
 function renderLogo(
   pathData: string,
   options: {sizePx: number; logoScale: number; cornerRadius?: number},
@@ -52,9 +53,10 @@ function renderLogo(
     cornerRadius === undefined
       ? ''
       : `<rect width="100%" height="100%" rx="${cornerRadius}" fill="${ICON_BACKGROUND}"/>`;
+  const color = cornerRadius === undefined ? LAUNCH_LOGO_COLOR : LOGO_COLOR;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}" viewBox="0 0 ${LOGO_SIZE} ${LOGO_SIZE}">
     ${background}
-    <path transform="translate(${margin} ${margin}) scale(${logoScale})" fill="${LOGO_COLOR}" fill-rule="evenodd" d="${pathData}"/>
+    <path transform="translate(${margin} ${margin}) scale(${logoScale})" fill="${color}" fill-rule="evenodd" d="${pathData}"/>
   </svg>`;
   return sharp(Buffer.from(svg)).png({compressionLevel: 9});
 }
@@ -83,32 +85,34 @@ async function generateAndroidAssets(pathData: string): Promise<void> {
   }
   const scale = ADAPTIVE_LOGO_SIZE_DP / LOGO_SIZE;
   const margin = (ADAPTIVE_ICON_SIZE_DP - ADAPTIVE_LOGO_SIZE_DP) / 2;
-  await writeAndroidXml(
-    'drawable/ic_launcher_foreground.xml',
-    `<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  for (const [name, color] of Object.entries({
+    ic_launcher_foreground: LOGO_COLOR,
+    launch_logo: LAUNCH_LOGO_COLOR,
+  })) {
+    await writeAndroidXml(
+      `drawable/${name}.xml`,
+      `<vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="${ADAPTIVE_ICON_SIZE_DP}dp"
     android:height="${ADAPTIVE_ICON_SIZE_DP}dp"
     android:viewportWidth="${ADAPTIVE_ICON_SIZE_DP}"
     android:viewportHeight="${ADAPTIVE_ICON_SIZE_DP}">
     <group android:scaleX="${scale}" android:scaleY="${scale}" android:translateX="${margin}" android:translateY="${margin}">
-        <path android:fillColor="${LOGO_COLOR}" android:fillType="evenOdd" android:pathData="${pathData}" />
+        <path android:fillColor="${color}" android:fillType="evenOdd" android:pathData="${pathData}" />
     </group>
 </vector>`,
-  );
+    );
+  }
   await writeAndroidXml(
     'values/colors.xml',
     formatAndroidColors({
       accent: light.colors.primary,
       icon_background: ICON_BACKGROUND,
-      launch_background: ICON_BACKGROUND,
+      launch_background: LAUNCH_BACKGROUND,
     }),
   );
   await writeAndroidXml(
     'values-night/colors.xml',
-    formatAndroidColors({
-      accent: dark.colors.primary,
-      launch_background: DARK_LAUNCH_BACKGROUND,
-    }),
+    formatAndroidColors({accent: dark.colors.primary}),
   );
 }
 
@@ -156,13 +160,7 @@ async function generateIosAssets(pathData: string): Promise<void> {
   }
   await writeIosContents('LaunchLogo.imageset', {images});
   await writeIosContents('LaunchBackground.colorset', {
-    colors: [
-      createIosColor(ICON_BACKGROUND),
-      {
-        appearances: [{appearance: 'luminosity', value: 'dark'}],
-        ...createIosColor(DARK_LAUNCH_BACKGROUND),
-      },
-    ],
+    colors: [createIosColor(LAUNCH_BACKGROUND)],
   });
 }
 

@@ -4,6 +4,6 @@
     <item
         android:width="288dp"
         android:height="288dp"
-        android:drawable="@drawable/ic_launcher_foreground"
+        android:drawable="@drawable/launch_logo"
         android:gravity="center" />
 </layer-list>

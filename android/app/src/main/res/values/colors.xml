@@ -3,5 +3,5 @@
 <resources>
     <color name="accent">#006C9D</color>
     <color name="icon_background">#0074A8</color>
-    <color name="launch_background">#0074A8</color>
+    <color name="launch_background">#000000</color>
 </resources>
