@@ -28,7 +28,7 @@ interface LocaleFormats {
 
 const FORMATS_BY_LANGUAGE: Record<Language, LocaleFormats> = {
   en: {numberLocale: 'en', dayAndMonth: 'D MMMM', date: 'D MMM YYYY'},
-  fr: {numberLocale: 'fr', dayAndMonth: 'Do MMMM', date: 'D MMM YYYY'},
+  fr: {numberLocale: 'fr', dayAndMonth: 'Do MMMM', date: 'Do MMM YYYY'},
   es: {numberLocale: 'es', dayAndMonth: 'D [de] MMMM', date: 'D MMM YYYY'},
   ty: {
     numberLocale: 'fr',

@@ -44,7 +44,7 @@ test("a full run with default settings contacts only the project's server and re
     getButton(page, 'Library'),
     await createPhotoFixture(),
   );
-  await pressButtons(page, 'Choose on the map', 'Zoom in', 'Use this position');
+  await pressButtons(page, 'Choose on the map', 'Zoom in', 'Use this location');
   await selectOption(page, 'Green turtle');
   await selectOption(page, 'Intact');
   await pressButtons(page, 'Save');

@@ -72,7 +72,7 @@ test('a photo taken at 20:55 +10:00 and attached in Tahiti keeps that time throu
   await openTab(page, 'Logbook');
   await getSightingRow(page, 'Synced').click();
   await pressButtons(page, 'Edit');
-  await getVisibleText(page, /Its encrypted position is kept/).waitFor();
+  await getVisibleText(page, /Its encrypted location is kept/).waitFor();
   await getButton(page, 'Time, 20:55 +10:00').waitFor();
   await pickDate(page, '2020-09-18');
   await fillFields(page, {Notes: 'The camera was a day fast'});

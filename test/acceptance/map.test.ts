@@ -43,7 +43,7 @@ test('pans, pinches and places a pin with no map view and no outside request', a
   });
   await page.getByRole('img', {name: /Scale: 1\skm/}).waitFor();
 
-  await getButton(page, 'Use this position').click();
+  await getButton(page, 'Use this location').click();
   await page.getByText(/Map pin · accurate to (1\skm|1,000\sm)/).waitFor();
   expect(
     requests.map(request => request.url()).filter(url => !url.includes(origin)),

@@ -32,12 +32,12 @@ describe('failure cases', () => {
     const app = await openNewForm('emergence');
     await emitFix(app, {latitude: 0, longitude: 0});
     await pressControl('Save');
-    expect(screen.getByText(/The GPS has no position yet/)).toBeVisible();
+    expect(screen.getByText(/The GPS has no location yet/)).toBeVisible();
     await runAndFlush(() => app.dependencies.clock.advanceTime(60_000));
     expect(screen.getByText(/A location is needed/)).toBeVisible();
     expect(listRecords(app)).toEqual([]);
 
-    await pressControl('Use my GPS position');
+    await pressControl('Use my GPS location');
     await emitFix(app);
     await pressControl('Save');
     expect(listRecords(app)).toMatchObject([
@@ -51,7 +51,7 @@ describe('failure cases', () => {
     await enterText('Notes', 'nest at -17.5388, -149.8295');
     await pressControl('Save');
     expect(listRecords(app)).toEqual([]);
-    await pressControl('Move to Location');
+    await pressControl('Use as the location');
     await pressControl('Save');
     expect(listRecords(app)).toMatchObject([
       {

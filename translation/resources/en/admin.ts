@@ -1,6 +1,6 @@
 export const admin = {
   title: 'Scientist requests',
-  loading: 'Loading requests',
+  loading: 'Loading requests…',
   approve: 'Approve',
   reject: 'Reject',
   approved: 'Approved. {{email}} will get an e-mail.',

@@ -57,6 +57,8 @@ export const fields = {
     widthCm: 'From one outer flipper mark to the other.',
     pattern:
       'Symmetric: flipper marks side by side. Asymmetric: left and right alternate.',
+    outcome:
+      'A nest leaves a wide patch of thrown sand. In a false crawl, the turtle goes back to the sea without laying.',
     laidOn: 'Used to work out when the nest will hatch.',
     markerCode: 'What is written on the stake.',
     hatchedShells: 'Empty shells that are more than half whole.',

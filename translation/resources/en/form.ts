@@ -75,12 +75,12 @@ export const form = {
     inputLabel: 'Latitude and longitude',
     placeholder: 'e.g. 17.5388 S, 149.8295 W',
     fixPending:
-      'The GPS has no position yet. Wait a moment, choose on the map, or type coordinates.',
+      'The GPS has no location yet. Wait a moment, choose on the map, or type coordinates.',
     lateFix:
       'This is where you are now, but the observation was earlier. If it was somewhere else, place it on the map.',
-    actions: {gps: 'GPS', map: 'Map', text: 'Type'},
+    actions: {gps: 'GPS', map: 'Map', text: 'Type in'},
     actionLabels: {
-      gps: 'Use my GPS position',
+      gps: 'Use my GPS location',
       map: 'Choose on the map',
       text: 'Type coordinates',
     },
@@ -95,18 +95,18 @@ export const form = {
     },
     missing: {
       searching: {
-        title: 'Looking for your position…',
+        title: 'Looking for your location…',
         hint: 'GPS works without signal.',
       },
       encrypted: {
         title: 'Logged on another phone',
-        hint: 'Its encrypted position is kept unless you set a new one.',
+        hint: 'Its encrypted location is kept unless you set a new one.',
       },
       typing: {
-        title: 'No position yet',
+        title: 'No location yet',
         hint: 'Type the latitude, then the longitude.',
       },
-      none: {title: 'No position yet', hint: 'Use GPS or the map, or type it.'},
+      none: {title: 'No location yet', hint: 'Use GPS or the map, or type it.'},
     },
   },
   nest: {
@@ -167,7 +167,7 @@ export const form = {
   },
   fixes: {
     useValue: 'Use {{value}}',
-    moveCoordinates: 'Move to Location',
+    moveCoordinates: 'Use as the location',
     removeCoordinates: 'Remove from text',
     coordinatesMoved: 'Location set to {{coordinates}}',
   },
@@ -190,7 +190,7 @@ export const form = {
     unconfirmed_date: 'Answer the question about the photo’s date first.',
     after_observation: 'This cannot be after the date of the observation.',
     coordinates_in_text:
-      'This text contains a position. Text is not encrypted, so it could lead poachers there.',
+      'This text contains a location. Text is not encrypted, so it could lead poachers there.',
   },
   coordinateErrors: {
     unrecognized:
@@ -208,8 +208,8 @@ export const form = {
     unsupported_grid:
       'UTM, MGRS and plus codes cannot be used. Type the latitude and the longitude.',
     link_without_position:
-      'This link has no exact position. Open it, then copy the coordinates.',
+      'This link has no exact location. Open it, then copy the coordinates.',
     zero_position:
-      '0, 0 is what a GPS shows when it has no position. Type the real coordinates.',
+      '0, 0 is what a GPS shows when it has no location. Type the real coordinates.',
   },
 };

@@ -13,8 +13,8 @@ export const map = {
   },
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  myPosition: 'My position',
-  locating: 'Looking for your position…',
+  myPosition: 'My location',
+  locating: 'Looking for your location…',
   scale: 'Scale: {{distance}}',
   coastlineCredit: '© OpenStreetMap contributors',
   tileCredit: 'Map: {{provider}}',
@@ -23,7 +23,7 @@ export const map = {
     hide: 'Back to the private map',
     consentTitle: 'Load the detailed map?',
     consentMessage:
-      'Its providers ({{providers}}) can see the area you look at, and so roughly where a nest is. The coastline map is stored on your phone and tells no one.',
+      'This tells {{providers}} which area you look at, and so roughly where a nest is. The coastline map is stored on your phone and tells no one.',
     confirm: 'Load the map',
     cachedOnly: 'Offline: only the areas you have already viewed are shown.',
     offline:
@@ -31,9 +31,9 @@ export const map = {
   },
   gpsErrors: {
     permission_denied:
-      'Honulog has no access to your position. Allow precise location in the phone’s settings.',
+      'Honulog has no access to your location. Allow it, with precise location, in the phone’s settings.',
     unavailable:
-      'Your position is unavailable. Check that precise location is turned on.',
+      'Your location is unavailable. Check that precise location is turned on.',
     timeout: 'No GPS signal. Move away from trees and buildings.',
   },
   picker: {
@@ -42,20 +42,19 @@ export const map = {
     accuracy: 'Accurate to about {{distance}}',
     unknownAccuracy: 'Accuracy unknown',
     zoomRequired: 'Zoom in to place the pin',
-    confirm: 'Use this position',
+    confirm: 'Use this location',
   },
   preview: 'Map with a pin near {{coordinates}}',
   observations: {
     count_one: '{{formattedCount}} observation on the map',
     count_other: '{{formattedCount}} observations on the map',
-    privacy: 'Other users never see these positions.',
+    privacy: 'Other users never see these locations.',
     withoutPin_one:
-      '{{formattedCount}} observation has no pin: its position stays on the phone that logged it.',
+      '{{formattedCount}} observation has no pin: its location stays on the phone that logged it.',
     withoutPin_other:
-      '{{formattedCount}} observations have no pin: their positions stay on the phone that logged them.',
+      '{{formattedCount}} observations have no pin: their locations stay on the phone that logged them.',
     cluster: '{{formattedCount}} observations',
     showAll: 'Show all observations',
-    loading: 'Loading your observations',
     emptyTitle: 'Nothing on the map yet',
     emptyMessage: 'Observations logged on this phone appear here.',
   },
@@ -65,7 +64,7 @@ export const map = {
     dialHint: 'North is at the top: the dial does not turn with the phone.',
     course: 'You are walking {{direction}} (dotted line).',
     gpsAccuracy: 'Your GPS accuracy',
-    nestAccuracy: 'Nest position accuracy',
+    nestAccuracy: 'Nest location accuracy',
     unknownAccuracy: 'Unknown',
     arrivedTitle: 'You have arrived',
     arrivedMessage:
@@ -74,10 +73,10 @@ export const map = {
     impreciseGps:
       'The GPS signal is too weak to lead you closer. Wait a moment under open sky.',
     impreciseNest:
-      'This nest’s position is too rough to lead you closer. Use its photos and notes.',
-    noPinTitle: 'No position on this phone',
+      'This nest’s location is too rough to lead you closer. Use its photos and notes.',
+    noPinTitle: 'No location on this phone',
     noPinMessage:
-      'To protect the nest, only the phone that logged it can show its position. Use that phone to find it.',
+      'To protect the nest, only the phone that logged it can show its location. Use that phone to find it.',
     missingTitle: 'This nest is no longer in your logbook',
     missingMessage: 'It may have been deleted on another phone.',
   },

@@ -56,8 +56,8 @@ export const settings = {
     title: 'Privacy',
     topics: {
       position: {
-        title: 'Exact positions are encrypted',
-        text: 'Your phone encrypts each position before sending it. Only the project’s key holder can read it; the server sees an area about 100 km wide. Your phone keeps its own copy for your map, so keep it locked.',
+        title: 'Exact locations are encrypted',
+        text: 'Your phone encrypts each location before sending it. Only the project’s key holder can read it; the server sees an area about 100 km wide. Your phone keeps its own copy for your map, so keep it locked.',
       },
       content: {
         title: 'Photos and notes are not secret',
@@ -65,7 +65,7 @@ export const settings = {
       },
       identity: {
         title: 'The dataset does not name you',
-        text: 'Observations are stored and shared without your e-mail address. The running server can still find yours, so that you can edit them, delete them and get them back on a new phone.',
+        text: 'Observations are stored and shared without your e-mail address. The server can still find yours, so that you can edit them, delete them and get them back on a new phone.',
       },
       control: {
         title: 'No advertising, no tracking',

@@ -2,7 +2,7 @@ import type {admin as english} from '../en/admin';
 
 export const admin: typeof english = {
   title: 'Solicitudes de acceso científico',
-  loading: 'Cargando solicitudes',
+  loading: 'Cargando solicitudes…',
   approve: 'Aprobar',
   reject: 'Rechazar',
   approved: 'Aprobada. {{email}} recibirá un correo.',

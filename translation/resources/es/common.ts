@@ -22,7 +22,7 @@ export const common: typeof english = {
     'Sin flash ni luz blanca: ahuyentan a las tortugas que anidan y desorientan a las crías.',
   tabs: {
     Home: 'Inicio',
-    Observations: 'Registros',
+    Observations: 'Cuaderno',
     Species: 'Especies',
     Settings: 'Ajustes',
   },

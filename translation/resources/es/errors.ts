@@ -12,7 +12,7 @@ export const errors: typeof english = {
   request_timeout:
     'La conexión es demasiado lenta. Inténtalo donde haya mejor señal.',
   email_taken:
-    'Este correo ya tiene una cuenta. Inicia sesión o restablece tu contraseña.',
+    'Ya existe una cuenta con este correo. Inicia sesión o restablece tu contraseña.',
   revision_conflict:
     'Esta observación se cambió en otro teléfono. Sincroniza de nuevo para combinar los cambios.',
   request_exists: 'Ya solicitaste el acceso científico.',
@@ -31,7 +31,7 @@ export const errors: typeof english = {
   plaintext_coordinates:
     'El texto contiene coordenadas, que no se cifrarían. Edítalo para quitarlas.',
   observed_in_future:
-    'La fecha está en el futuro. Revisa el reloj del teléfono y corrige la fecha.',
+    'La fecha es futura. Revisa el reloj del teléfono y corrige la fecha.',
   invalid_photo:
     'El servidor no pudo leer una foto. Quítala para terminar el envío.',
   photo_not_listed: 'Se quitó una foto en otro teléfono. Sincroniza de nuevo.',

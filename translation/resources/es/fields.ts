@@ -6,7 +6,7 @@ export const fields: typeof english = {
     track: 'Rastro',
     nest: 'Nido',
     excavation: 'Excavación',
-    emergence: 'Emergencia',
+    emergence: 'Nacimiento',
     predator: 'Depredador',
   },
   units: {
@@ -56,14 +56,16 @@ export const fields: typeof english = {
     ccl_cm:
       'Largo curvo (LCC): por encima del caparazón, del borde delantero al trasero.',
     tagId: 'Separa varias marcas con una coma.',
-    widthCm: 'De una marca exterior de aleta a la otra.',
+    widthCm: 'De un borde exterior del rastro al otro.',
     pattern:
-      'Simétrica: marcas de aletas a la par. Asimétrica: izquierda y derecha se alternan.',
+      'Simétrica: huellas de aletas a la par. Asimétrica: izquierda y derecha se alternan.',
+    outcome:
+      'Una puesta deja una zona amplia de arena removida. Si no, el rastro solo vuelve al mar.',
     laidOn: 'Sirve para calcular cuándo eclosionará el nido.',
     markerCode: 'Lo que está escrito en la estaca.',
-    hatchedShells: 'Cascarones vacíos con más de la mitad entera.',
+    hatchedShells: 'Cascarones vacíos de los que queda más de la mitad.',
     pippedLive: 'La cría rompió el cascarón pero sigue dentro.',
-    incubationDays: 'Desde la puesta hasta la primera emergencia.',
+    incubationDays: 'Desde la puesta hasta que salen las primeras crías.',
   },
   options: {
     behaviour: {
@@ -81,7 +83,7 @@ export const fields: typeof english = {
       large: 'Grande',
     },
     injuries: {
-      fishing_line: 'Hilo de pesca',
+      fishing_line: 'Sedal',
       boat_strike: 'Golpe de embarcación',
       fibropapilloma: 'Tumores (fibropapiloma)',
       missing_flipper: 'Falta una aleta',

@@ -4,11 +4,11 @@ export const form: typeof english = {
   typeTitle: '¿Qué has visto?',
   typeDescriptions: {
     live: 'En el mar o en tierra',
-    track: 'Marcas en la arena',
+    track: 'Huellas en la arena',
     nest: 'Un lugar de puesta',
     excavation: 'Recuento de huevos',
-    emergence: 'Salida de las crías',
-    predator: 'Amenaza a un nido',
+    emergence: 'Crías que emergen',
+    predator: 'Amenaza para un nido',
   },
   fromPhoto: 'de la foto',
   required: 'Obligatorio',
@@ -62,13 +62,13 @@ export const form: typeof english = {
     reject: 'Ignorar',
     old: {
       title: 'Esta foto tiene más de un año',
-      message: 'Su fecha es {{date}}. ¿Fue entonces la observación?',
+      message: 'Es del {{date}}. ¿Fue entonces la observación?',
       accept: 'Usar esta fecha',
     },
     future: {
       title: 'La fecha de esta foto es futura',
       message:
-        'Su fecha es {{date}}. El reloj de la cámara o del teléfono puede estar mal.',
+        'Es del {{date}}. El reloj de la cámara o del teléfono puede estar mal.',
       accept: 'Corregir la fecha',
     },
   },
@@ -78,19 +78,19 @@ export const form: typeof english = {
     inputLabel: 'Latitud y longitud',
     placeholder: 'ej. 10,5432 N 83,5021 O',
     fixPending:
-      'El GPS aún no tiene posición. Espera un momento, elígela en el mapa o escribe las coordenadas.',
+      'El GPS aún no tiene ubicación. Espera un momento, elígela en el mapa o escribe las coordenadas.',
     lateFix:
-      'Esta es tu posición actual, pero la observación es anterior. Si fue en otro lugar, márcalo en el mapa.',
+      'Esta es tu ubicación actual, pero la observación es anterior. Si fue en otro lugar, márcalo en el mapa.',
     actions: {gps: 'GPS', map: 'Mapa', text: 'Escribir'},
     actionLabels: {
-      gps: 'Usar mi posición GPS',
+      gps: 'Usar mi ubicación GPS',
       map: 'Elegir en el mapa',
       text: 'Escribir coordenadas',
     },
     sources: {
       gps: 'GPS',
       photo: 'GPS de la foto',
-      map: 'Punto del mapa',
+      map: 'Marcador del mapa',
       typed: 'Coordenadas escritas',
       nest: 'Del nido',
       track: 'Del rastro',
@@ -98,19 +98,19 @@ export const form: typeof english = {
     },
     missing: {
       searching: {
-        title: 'Buscando tu posición…',
-        hint: 'El GPS funciona sin cobertura.',
+        title: 'Buscando tu ubicación…',
+        hint: 'El GPS funciona sin señal.',
       },
       encrypted: {
         title: 'Registrada en otro teléfono',
-        hint: 'Su posición cifrada se conserva, salvo que indiques otra.',
+        hint: 'Su ubicación cifrada se conserva, salvo que indiques otra.',
       },
       typing: {
-        title: 'Aún no hay posición',
+        title: 'Aún no hay ubicación',
         hint: 'Escribe la latitud y luego la longitud.',
       },
       none: {
-        title: 'Aún no hay posición',
+        title: 'Aún no hay ubicación',
         hint: 'Usa el GPS o el mapa, o escríbela.',
       },
     },
@@ -119,18 +119,18 @@ export const form: typeof english = {
     nearby: 'A {{distance}}. ¿Es este nido?',
     link: 'Vincular',
     dismiss: 'No es este nido',
-    linked: 'Observación vinculada',
+    linked: 'Vinculada al',
     unlink: 'Quitar el vínculo con este nido',
   },
   logNest: {
     title: 'Rastro guardado. ¿Registrar su nido?',
     message:
-      'La especie, la ubicación y la fecha de puesta ya están rellenadas, y en Inicio verás cuándo se espera la eclosión.',
+      'La especie, la ubicación y la fecha de puesta se completan solas, y en Inicio verás cuándo se espera la eclosión.',
     accept: 'Registrar el nido',
     decline: 'Ahora no',
   },
   countConflict: {
-    title: 'Más crías que cáscaras eclosionadas',
+    title: 'Más crías que cascarones eclosionados',
     message:
       'Revisa estas tres cifras. Puedes guardarlas así, pero no se calculará el éxito de emergencia.',
   },
@@ -172,11 +172,11 @@ export const form: typeof english = {
     unreadable:
       'Esta versión de la aplicación no puede leer lo anotado. Actualízala o descártalo en Inicio.',
     forbidden:
-      'Solo los científicos validados pueden registrar o editar excavaciones.',
+      'Solo el personal científico validado puede registrar o editar excavaciones.',
   },
   fixes: {
     useValue: 'Usar {{value}}',
-    moveCoordinates: 'Mover a Ubicación',
+    moveCoordinates: 'Usar como ubicación',
     removeCoordinates: 'Quitar del texto',
     coordinatesMoved: 'Nueva ubicación: {{coordinates}}',
   },
@@ -200,7 +200,7 @@ export const form: typeof english = {
       'Responde primero a la pregunta sobre la fecha de la foto.',
     after_observation: 'Esta fecha no puede ser posterior a la observación.',
     coordinates_in_text:
-      'Este texto contiene una posición. El texto no se cifra y podría guiar a los furtivos hasta allí.',
+      'Este texto contiene una ubicación. El texto no se cifra y podría guiar a los saqueadores hasta allí.',
   },
   coordinateErrors: {
     unrecognized: 'Esto no son coordenadas. Ejemplo: 10,5432 N 83,5021 O',
@@ -217,8 +217,8 @@ export const form: typeof english = {
     unsupported_grid:
       'No se admiten UTM, MGRS ni Plus Codes. Escribe la latitud y la longitud.',
     link_without_position:
-      'Este enlace no tiene una posición exacta. Ábrelo y copia las coordenadas.',
+      'Este enlace no tiene una ubicación exacta. Ábrelo y copia las coordenadas.',
     zero_position:
-      'Un GPS muestra 0, 0 cuando no tiene posición. Escribe las coordenadas reales.',
+      'Un GPS muestra 0, 0 cuando no tiene ubicación. Escribe las coordenadas reales.',
   },
 };

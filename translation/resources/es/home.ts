@@ -9,9 +9,9 @@ export const home: typeof english = {
   observationCount_other: '{{formattedCount}} observaciones en tu cuaderno',
   speciesSubtitle: 'Aprende a distinguir las siete tortugas marinas',
   guestPrompt:
-    'Ya puedes registrar. Inicia sesión para enviar tus observaciones al proyecto de conservación.',
+    'Ya puedes empezar. Inicia sesión para enviar tus observaciones al proyecto de conservación.',
   expiredPrompt:
-    'Se cerró tu sesión. Entra como {{email}} para ver y enviar tus observaciones: no se ha perdido ninguna.',
+    'Se cerró tu sesión. Inicia sesión como {{email}} para ver y enviar tus observaciones: no se ha perdido ninguna.',
   unreadable_one:
     'No se puede leer {{count}} observación de este teléfono. Se conserva intacta: actualiza la aplicación y no la desinstales.',
   unreadable_other:

@@ -6,7 +6,7 @@ export const identification: typeof english = {
     turtle: 'Una tortuga',
     track: 'Un rastro',
   },
-  progress: 'Pregunta {{number}} de {{total}} como máximo',
+  progress: 'Pregunta {{number}} ({{total}} como máximo)',
   showSpecies: 'Ver especies probables',
   notSure: 'No lo sé',
   restart: 'Reiniciar',

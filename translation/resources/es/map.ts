@@ -15,8 +15,8 @@ export const map: typeof english = {
   },
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
-  myPosition: 'Mi posición',
-  locating: 'Buscando tu posición…',
+  myPosition: 'Mi ubicación',
+  locating: 'Buscando tu ubicación…',
   scale: 'Escala: {{distance}}',
   coastlineCredit: '© Colaboradores de OpenStreetMap',
   tileCredit: 'Mapa: {{provider}}',
@@ -25,7 +25,7 @@ export const map: typeof english = {
     hide: 'Volver al mapa privado',
     consentTitle: '¿Cargar el mapa detallado?',
     consentMessage:
-      'Sus proveedores ({{providers}}) pueden ver la zona que miras y, por tanto, más o menos dónde hay un nido. El mapa de costas está guardado en tu teléfono y no revela nada.',
+      'Esto revela a {{providers}} la zona que miras y, por tanto, más o menos dónde hay un nido. El mapa de costas está guardado en tu teléfono y no revela nada.',
     confirm: 'Cargar el mapa',
     cachedOnly: 'Sin conexión: solo se muestran las zonas que ya has visto.',
     offline:
@@ -33,9 +33,9 @@ export const map: typeof english = {
   },
   gpsErrors: {
     permission_denied:
-      'Honulog no tiene acceso a tu posición. Permite la ubicación precisa en los ajustes del teléfono.',
+      'Honulog no tiene acceso a tu ubicación. Permite el acceso preciso en los ajustes del teléfono.',
     unavailable:
-      'Tu posición no está disponible. Comprueba que la ubicación precisa esté activada.',
+      'Tu ubicación no está disponible. Comprueba que la ubicación precisa esté activada.',
     timeout: 'No hay señal GPS. Aléjate de árboles y edificios.',
   },
   picker: {
@@ -44,31 +44,30 @@ export const map: typeof english = {
     accuracy: 'Precisión aproximada de {{distance}}',
     unknownAccuracy: 'Precisión desconocida',
     zoomRequired: 'Acerca el mapa para colocar el marcador',
-    confirm: 'Usar esta posición',
+    confirm: 'Usar esta ubicación',
   },
   preview: 'Mapa con un marcador cerca de {{coordinates}}',
   observations: {
     count_one: '{{formattedCount}} observación en el mapa',
     count_other: '{{formattedCount}} observaciones en el mapa',
-    privacy: 'Ningún otro usuario ve estas posiciones.',
+    privacy: 'Ningún otro usuario ve estas ubicaciones.',
     withoutPin_one:
-      '{{formattedCount}} observación sin marcador: su posición se queda en el teléfono que la registró.',
+      '{{formattedCount}} observación sin marcador: su ubicación se queda en el teléfono que la registró.',
     withoutPin_other:
-      '{{formattedCount}} observaciones sin marcador: su posición se queda en el teléfono que las registró.',
+      '{{formattedCount}} observaciones sin marcador: su ubicación se queda en el teléfono que las registró.',
     cluster: '{{formattedCount}} observaciones',
     showAll: 'Mostrar todas las observaciones',
-    loading: 'Cargando tus observaciones',
     emptyTitle: 'Aún no hay nada en el mapa',
     emptyMessage:
       'Las observaciones registradas en este teléfono aparecen aquí.',
   },
   findNest: {
     title: 'Encontrar este nido',
-    dialLabel: 'Esfera con el norte arriba',
-    dialHint: 'El norte está arriba: la esfera no gira con el teléfono.',
+    dialLabel: 'Dial con el norte arriba',
+    dialHint: 'El norte está arriba: el dial no gira con el teléfono.',
     course: 'Caminas {{direction}} (línea de puntos).',
     gpsAccuracy: 'Precisión de tu GPS',
-    nestAccuracy: 'Precisión de la posición del nido',
+    nestAccuracy: 'Precisión de la ubicación del nido',
     unknownAccuracy: 'Desconocida',
     arrivedTitle: 'Has llegado',
     arrivedMessage:
@@ -77,10 +76,10 @@ export const map: typeof english = {
     impreciseGps:
       'La señal GPS es demasiado débil para guiarte más cerca. Espera un momento a cielo abierto.',
     impreciseNest:
-      'La posición de este nido es demasiado aproximada para guiarte más cerca. Usa sus fotos y notas.',
-    noPinTitle: 'Sin posición en este teléfono',
+      'La ubicación de este nido es demasiado aproximada para guiarte más cerca. Usa sus fotos y notas.',
+    noPinTitle: 'Sin ubicación en este teléfono',
     noPinMessage:
-      'Para proteger el nido, solo el teléfono que lo registró puede mostrar su posición. Usa ese teléfono para encontrarlo.',
+      'Para proteger el nido, solo el teléfono que lo registró puede mostrar su ubicación. Usa ese teléfono para encontrarlo.',
     missingTitle: 'Este nido ya no está en tu cuaderno',
     missingMessage: 'Puede que se haya eliminado en otro teléfono.',
   },

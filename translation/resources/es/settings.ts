@@ -12,8 +12,8 @@ export const settings: typeof english = {
     app: 'Aplicación',
   },
   roles: {
-    citizen: 'Observación ciudadana',
-    scientist_pending: 'Observación ciudadana',
+    citizen: 'Perfil ciudadano',
+    scientist_pending: 'Perfil ciudadano',
     scientist: 'Perfil científico validado',
     admin: 'Administración del proyecto',
   },
@@ -27,11 +27,11 @@ export const settings: typeof english = {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
     message_zero:
-      'Tus observaciones se quedan en este teléfono, ocultas hasta que vuelvas a entrar.',
+      'Tus observaciones se quedan en este teléfono, ocultas hasta que vuelvas a iniciar sesión.',
     message_one:
-      'Falta enviar {{count}} observación. Se queda oculta en este teléfono y se enviará cuando vuelvas a entrar.',
+      'Falta enviar {{count}} observación. Se queda oculta en este teléfono y se enviará cuando vuelvas a iniciar sesión.',
     message_other:
-      'Falta enviar {{count}} observaciones. Se quedan ocultas en este teléfono y se enviarán cuando vuelvas a entrar.',
+      'Falta enviar {{count}} observaciones. Se quedan ocultas en este teléfono y se enviarán cuando vuelvas a iniciar sesión.',
   },
   deleteAccount: {
     action: 'Eliminar la cuenta y los datos',
@@ -47,27 +47,27 @@ export const settings: typeof english = {
     count_other: '{{count}} observaciones ocultas en este teléfono',
     title: '¿Borrarlas de este teléfono?',
     message_zero:
-      'Todas se enviaron y volverán al iniciar sesión, pero sin su punto en el mapa.',
+      'Todas se enviaron y volverán al iniciar sesión, pero sin su marcador en el mapa.',
     message_one:
-      '{{count}} no se ha enviado y se perderá para siempre. Las demás volverán al iniciar sesión, pero sin su punto en el mapa.',
+      '{{count}} no se ha enviado y se perderá para siempre. Las demás volverán al iniciar sesión, pero sin su marcador en el mapa.',
     message_other:
-      '{{count}} no se han enviado y se perderán para siempre. Las demás volverán al iniciar sesión, pero sin su punto en el mapa.',
+      '{{count}} no se han enviado y se perderán para siempre. Las demás volverán al iniciar sesión, pero sin su marcador en el mapa.',
     confirm: 'Borrar',
   },
   privacy: {
     title: 'Privacidad',
     topics: {
       position: {
-        title: 'Las posiciones exactas se cifran',
-        text: 'Tu teléfono cifra cada posición antes de enviarla. Solo quien guarda la clave del proyecto puede leerla; el servidor ve una zona de unos 100 km. Tu teléfono conserva su propia copia para tu mapa, así que mantenlo bloqueado.',
+        title: 'Las ubicaciones exactas se cifran',
+        text: 'Tu teléfono cifra cada ubicación antes de enviarla. Solo quien guarda la clave del proyecto puede leerla; el servidor ve una zona de unos 100 km. Tu teléfono conserva su propia copia para tu mapa, así que mantenlo bloqueado.',
       },
       content: {
         title: 'Las fotos y las notas no son secretas',
         text: 'Las fotos pierden sus datos GPS antes de enviarse. El equipo del proyecto puede ver fotos y notas, así que evita referencias e indicaciones para llegar a un nido.',
       },
       identity: {
-        title: 'Los datos no te nombran',
-        text: 'Las observaciones se guardan y comparten sin tu correo. Aun así, el servidor en marcha puede encontrar las tuyas, para que puedas editarlas, eliminarlas y recuperarlas en otro teléfono.',
+        title: 'Los datos no te identifican',
+        text: 'Las observaciones se guardan y comparten sin tu correo. Aun así, el servidor puede encontrar las tuyas, para que puedas editarlas, eliminarlas y recuperarlas en otro teléfono.',
       },
       control: {
         title: 'Sin publicidad ni rastreo',
@@ -80,7 +80,7 @@ export const settings: typeof english = {
     version: 'Versión {{version}}',
     description:
       'Honu significa tortuga en tahitiano. Honulog es software libre con licencia MIT.',
-    fingerprint: 'Huella de la clave de posiciones',
+    fingerprint: 'Huella de la clave de ubicaciones',
     credits: {
       font: {
         title: 'Tipografía',

@@ -11,14 +11,14 @@ export const account: typeof english = {
   hidePassword: 'Masquer ma saisie',
   forgotPassword: 'Mot de passe oublié ?',
   haveAccount: 'J’ai déjà un compte',
-  signedIn: 'Session ouverte : {{email}}',
+  signedIn: 'Connexion réussie : {{email}}',
   reset: {
     title: 'Réinitialiser le mot de passe',
     intro:
       'Nous vous enverrons un code par e-mail pour choisir un nouveau mot de passe.',
     sendCode: 'Envoyer le code',
     codeSent:
-      'Si {{email}} a un compte, un code est en route. Il est valable {{minuteCount}} minutes.',
+      'Si un compte existe pour {{email}}, un code est en route. Il est valable {{minuteCount}} minutes.',
     code: 'Code reçu par e-mail',
     confirm: 'Valider et se connecter',
     resend: 'Demander un nouveau code',
@@ -41,7 +41,7 @@ export const account: typeof english = {
     required: 'Remplissez ce champ.',
     email: 'Saisissez une adresse comme nom@exemple.org.',
     code: 'Le code comporte {{length}} chiffres.',
-    tooShort: 'Utilisez au moins {{min}} caractères.',
-    tooLong: 'Utilisez au plus {{max}} caractères.',
+    tooShort: 'Saisissez au moins {{min}} caractères.',
+    tooLong: 'Saisissez au plus {{max}} caractères.',
   },
 };

@@ -2,7 +2,7 @@ import type {admin as english} from '../en/admin';
 
 export const admin: typeof english = {
   title: 'Demandes d’accès scientifique',
-  loading: 'Chargement des demandes',
+  loading: 'Chargement des demandes…',
   approve: 'Accepter',
   reject: 'Refuser',
   approved: 'Demande acceptée. {{email}} recevra un e-mail.',

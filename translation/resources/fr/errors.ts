@@ -14,7 +14,7 @@ export const errors: typeof english = {
   request_timeout:
     'La connexion est trop lente. Réessayez avec un meilleur réseau.',
   email_taken:
-    'Cette adresse e-mail a déjà un compte. Connectez-vous ou réinitialisez votre mot de passe.',
+    'Un compte existe déjà avec cette adresse e-mail. Connectez-vous ou réinitialisez votre mot de passe.',
   revision_conflict:
     'Cette observation a été modifiée sur un autre téléphone. Synchronisez de nouveau pour réunir les modifications.',
   request_exists: 'Vous avez déjà demandé l’accès scientifique.',
@@ -42,7 +42,7 @@ export const errors: typeof english = {
   invalid_reset_code:
     'Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un autre.',
   rate_limited: 'Trop de tentatives. Patientez un moment, puis réessayez.',
-  internal_error: 'Le serveur a un problème. Réessayez plus tard.',
+  internal_error: 'Le serveur rencontre un problème. Réessayez plus tard.',
   unavailable:
     'Le serveur est indisponible pour le moment. Réessayez plus tard.',
   network_unreachable:

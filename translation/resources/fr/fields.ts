@@ -56,12 +56,14 @@ export const fields: typeof english = {
     ccl_cm:
       'Longueur courbe (CCL) : par-dessus la carapace, du bord avant au bord arrière.',
     tagId: 'Séparez plusieurs bagues par une virgule.',
-    widthCm: 'D’une marque extérieure de nageoire à l’autre.',
+    widthCm: 'D’un bord extérieur de la trace à l’autre.',
     pattern:
       'Symétrique : marques de nageoires face à face. Asymétrique : gauche et droite alternent.',
-    laidOn: 'Sert à calculer quand le nid va éclore.',
+    outcome:
+      'Une ponte laisse une large zone de sable projeté. Sinon, la trace repart simplement vers la mer.',
+    laidOn: 'Sert à calculer la date d’éclosion.',
     markerCode: 'Ce qui est écrit sur le piquet.',
-    hatchedShells: 'Coquilles vides entières à plus de la moitié.',
+    hatchedShells: 'Coquilles vides dont il reste plus de la moitié.',
     pippedLive: 'Le nouveau-né a percé la coquille mais s’y trouve encore.',
     incubationDays: 'De la ponte à la première émergence.',
   },
@@ -108,7 +110,7 @@ export const fields: typeof english = {
       bird: 'Oiseau',
       pig: 'Cochon',
       rat: 'Rat',
-      human: 'Personne',
+      human: 'Humain',
       other: 'Autre',
     },
     evidence: {

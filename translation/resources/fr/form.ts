@@ -1,13 +1,13 @@
 import type {form as english} from '../en/form';
 
 export const form: typeof english = {
-  typeTitle: 'Qu’avez-vous vu ?',
+  typeTitle: 'Qu’avez-vous vu ?',
   typeDescriptions: {
     live: 'En mer ou à terre',
     track: 'Marques sur le sable',
     nest: 'Un lieu de ponte',
     excavation: 'Comptage des œufs',
-    emergence: 'Sortie des petits',
+    emergence: 'Sortie des nouveau-nés',
     predator: 'Menace pour un nid',
   },
   fromPhoto: 'd’après la photo',
@@ -26,7 +26,7 @@ export const form: typeof english = {
     sources: {camera: 'Caméra', library: 'Galerie'},
     importing: 'Ajout d’une photo',
     removeLabel: 'Retirer la photo {{number}}',
-    removeTitle: 'Retirer cette photo ?',
+    removeTitle: 'Retirer cette photo ?',
     remove: 'Retirer',
     noLocation_one: 'Cette photo n’a pas de position.',
     noLocation_other: 'Ces photos n’ont pas de position.',
@@ -63,7 +63,7 @@ export const form: typeof english = {
     old: {
       title: 'Cette photo a plus d’un an',
       message:
-        'Elle est datée du {{date}}. Est-ce bien la date de l’observation ?',
+        'Elle est datée du {{date}}. Est-ce bien la date de l’observation ?',
       accept: 'Utiliser cette date',
     },
     future: {
@@ -117,17 +117,17 @@ export const form: typeof english = {
     },
   },
   nest: {
-    nearby: 'À {{distance}}. Est-ce ce nid ?',
+    nearby: 'À {{distance}}. Est-ce ce nid ?',
     link: 'Lier',
     dismiss: 'Ce n’est pas ce nid',
-    linked: 'Observation liée',
+    linked: 'Observation liée au',
     unlink: 'Retirer le lien avec ce nid',
   },
   logNest: {
-    title: 'Trace enregistrée. Ajouter son nid ?',
+    title: 'Trace enregistrée. Noter aussi le nid ?',
     message:
       'L’espèce, la position et la date de ponte sont préremplies, et l’accueil indiquera quand l’éclosion est attendue.',
-    accept: 'Ajouter le nid',
+    accept: 'Noter le nid',
     decline: 'Pas maintenant',
   },
   countConflict: {
@@ -156,7 +156,7 @@ export const form: typeof english = {
     },
   },
   leave: {
-    title: 'Quitter sans enregistrer ?',
+    title: 'Quitter sans enregistrer ?',
     message:
       'Vous pourrez terminer plus tard depuis l’accueil. Rien n’est envoyé avant l’enregistrement.',
     stay: 'Continuer la saisie',
@@ -165,7 +165,7 @@ export const form: typeof english = {
   unfinished: {
     title: 'Observation à terminer',
     resume: 'Reprendre',
-    discardTitle: 'Abandonner votre saisie ?',
+    discardTitle: 'Abandonner votre saisie ?',
     discardMessage:
       'Tout ce qui n’est pas enregistré sera perdu, photos comprises.',
   },
@@ -173,13 +173,13 @@ export const form: typeof english = {
     title: 'Impossible d’ouvrir ce formulaire',
     missing: 'L’observation n’est plus sur ce téléphone.',
     unreadable:
-      'Cette version de l’application ne peut pas lire cette saisie. Mettez-la à jour, ou abandonnez la saisie depuis l’accueil.',
+      'Cette version ne peut pas lire votre saisie. Mettez l’application à jour, ou abandonnez la saisie depuis l’accueil.',
     forbidden:
       'Seuls les scientifiques validés peuvent saisir ou modifier une excavation.',
   },
   fixes: {
     useValue: 'Utiliser {{value}}',
-    moveCoordinates: 'Déplacer vers Position',
+    moveCoordinates: 'Utiliser comme position',
     removeCoordinates: 'Retirer du texte',
     coordinatesMoved: 'Nouvelle position : {{coordinates}}',
   },

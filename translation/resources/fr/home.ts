@@ -3,7 +3,7 @@ import type {home as english} from '../en/home';
 export const home: typeof english = {
   title: 'Vous avez vu une tortue ?',
   subtitle:
-    'Chaque tortue, trace ou nid signalé aide à les protéger. Même sans réseau.',
+    'Notez tortues, traces et nids pour aider à les protéger, même sans réseau.',
   observationCount_zero: 'Votre carnet commence ici',
   observationCount_one: '{{formattedCount}} observation dans votre carnet',
   observationCount_other: '{{formattedCount}} observations dans votre carnet',

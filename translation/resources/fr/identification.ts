@@ -6,27 +6,27 @@ export const identification: typeof english = {
     turtle: 'Une tortue',
     track: 'Une trace',
   },
-  progress: 'Question {{number}} sur {{total}} au plus',
+  progress: 'Question {{number}} ({{total}} au maximum)',
   showSpecies: 'Voir les espèces probables',
   notSure: 'Je ne sais pas',
   restart: 'Recommencer',
   questions: {
     shell: {
-      title: 'Comment est son dos ?',
+      title: 'Comment est son dos ?',
       description:
         'Gardez vos distances et ne touchez pas la tortue. Zoomer sur une photo suffit souvent.',
     },
     costals: {
-      title: 'Combien de grandes plaques d’un côté ?',
+      title: 'Combien de grandes plaques d’un côté ?',
       description:
         'Ne comptez ni la rangée du milieu ni les petites plaques du bord.',
     },
     prefrontals: {
-      title: 'Combien d’écailles entre les yeux ?',
+      title: 'Combien d’écailles entre les yeux ?',
       description: 'Regardez le dessus de la tête, juste derrière les narines.',
     },
     shape: {
-      title: 'Quelle forme est la plus proche ?',
+      title: 'Quelle forme est la plus proche ?',
       description:
         'Fiez-vous à la forme plus qu’à la couleur, qui change avec l’âge, les algues et la lumière.',
     },
@@ -50,7 +50,7 @@ export const identification: typeof english = {
     },
     sixOrMoreCostals: {
       title: 'Six ou plus',
-      description: 'Étroites ; les deux côtés peuvent différer',
+      description: 'Étroites ; les deux côtés peuvent différer',
     },
     onePrefrontalPair: {
       title: 'Une paire',

@@ -25,9 +25,10 @@ export const map: typeof english = {
     hide: 'Revenir à la carte privée',
     consentTitle: 'Charger la carte détaillée ?',
     consentMessage:
-      'Ses fournisseurs ({{providers}}) peuvent voir la zone que vous regardez, et donc à peu près où se trouve un nid. La carte des côtes est stockée sur votre téléphone et ne révèle rien.',
+      'Vous révélez ainsi à {{providers}} la zone que vous regardez, et donc à peu près où se trouve un nid. La carte des côtes est stockée sur votre téléphone et ne révèle rien.',
     confirm: 'Charger la carte',
-    cachedOnly: 'Hors ligne : seules les zones déjà consultées sont affichées.',
+    cachedOnly:
+      'Pas de connexion : seules les zones déjà consultées sont affichées.',
     offline:
       'La carte détaillée nécessite une connexion. Les côtes sont affichées à la place.',
   },
@@ -57,7 +58,6 @@ export const map: typeof english = {
       '{{formattedCount}} observations sans repère : leur position reste sur le téléphone qui les a notées.',
     cluster: '{{formattedCount}} observations',
     showAll: 'Afficher toutes les observations',
-    loading: 'Chargement de vos observations',
     emptyTitle: 'Rien sur la carte pour l’instant',
     emptyMessage: 'Les observations notées sur ce téléphone apparaissent ici.',
   },

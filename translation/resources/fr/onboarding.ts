@@ -9,7 +9,7 @@ export const onboarding: typeof english = {
   privacyLink: 'En savoir plus sur la confidentialité',
   start: 'Commencer',
   launchFailure: {
-    title: 'Honulog n’a pas pu ouvrir son stockage',
+    title: 'Honulog n’a pas pu lire ses données',
     message:
       'Rien n’a été effacé. Libérez de l’espace ou redémarrez le téléphone, sans désinstaller l’application.',
   },

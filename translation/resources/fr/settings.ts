@@ -5,7 +5,7 @@ export const settings: typeof english = {
   homeRegion: {
     title: 'Région habituelle',
     none: 'Aucune région',
-    hint: 'Les espèces qui y sont les plus courantes apparaissent en premier.',
+    hint: 'Les espèces qui y sont les plus communes apparaissent en premier.',
   },
   sections: {
     account: 'Compte',
@@ -38,7 +38,7 @@ export const settings: typeof english = {
     action: 'Supprimer le compte et les données',
     title: 'Supprimer votre compte ?',
     message:
-      'Votre compte, vos observations et vos photos seront effacés du serveur et de ce téléphone. C’est définitif.',
+      'Votre compte, vos observations et vos photos seront effacés du serveur et de ce téléphone. Cette action est définitive.',
     confirm: 'Tout supprimer',
     done: 'Votre compte et vos données sont supprimés.',
   },
@@ -50,9 +50,9 @@ export const settings: typeof english = {
     message_zero:
       'Toutes ont été envoyées et reviendront à la connexion, mais sans leur repère sur la carte.',
     message_one:
-      '{{count}} n’a pas été envoyée et sera perdue pour de bon. Les autres reviendront à la connexion, mais sans leur repère sur la carte.',
+      '{{count}} n’a pas été envoyée et sera définitivement perdue. Les autres reviendront à la connexion, mais sans leur repère sur la carte.',
     message_other:
-      '{{count}} n’ont pas été envoyées et seront perdues pour de bon. Les autres reviendront à la connexion, mais sans leur repère sur la carte.',
+      '{{count}} n’ont pas été envoyées et seront définitivement perdues. Les autres reviendront à la connexion, mais sans leur repère sur la carte.',
     confirm: 'Effacer',
   },
   privacy: {
@@ -64,11 +64,11 @@ export const settings: typeof english = {
       },
       content: {
         title: 'Les photos et les notes ne sont pas secrètes',
-        text: 'Les photos perdent leurs données GPS avant l’envoi. L’équipe du projet peut voir les photos et les notes : évitez les repères et les indications menant à un nid.',
+        text: 'Les photos perdent leurs données GPS avant l’envoi. L’équipe du projet peut voir les photos et les notes : évitez tout détail qui permettrait de trouver un nid.',
       },
       identity: {
-        title: 'Les données ne vous nomment pas',
-        text: 'Les observations sont stockées et partagées sans votre adresse e-mail. Le serveur en service peut tout de même retrouver les vôtres, pour que vous puissiez les modifier, les supprimer et les récupérer sur un nouveau téléphone.',
+        title: 'Vous n’apparaissez pas dans les données',
+        text: 'Les observations sont stockées et partagées sans votre adresse e-mail. Le serveur peut tout de même retrouver les vôtres, pour que vous puissiez les modifier, les supprimer et les récupérer sur un nouveau téléphone.',
       },
       control: {
         title: 'Ni publicité ni pistage',
@@ -84,7 +84,7 @@ export const settings: typeof english = {
     fingerprint: 'Empreinte de la clé des positions',
     credits: {
       font: {
-        title: 'Police',
+        title: 'Police de caractères',
         text: 'Source Sans 3, par Adobe, sous licence SIL Open Font 1.1.',
       },
       icons: {
