@@ -19,6 +19,11 @@ export const FlexColumn = styled(Column)`
   flex: 1;
 `;
 
+/** Takes spare space, but never shrinks below its content: for use inside a scroll view. */
+export const GrowingColumn = styled(Column)`
+  flex-grow: 1;
+`;
+
 export const Row = styled(Column)<{$wrap?: boolean}>`
   flex-direction: row;
   flex-wrap: ${({$wrap}) => ($wrap ? 'wrap' : 'nowrap')};

@@ -15,8 +15,6 @@ const lightColors = {
   warning: '#8A5600',
   error: '#B8261E',
   inputBackground: '#FFFFFF',
-  inputText: '#0C1B23',
-  inputTextMuted: '#4F6470',
   inputSelection: '#3FA3D4',
   scrim: '#04141CB3',
   sand: '#F3E5C3',
@@ -32,6 +30,8 @@ export type ThemeName = 'light' | 'dark' | 'night';
 export interface Theme {
   name: ThemeName;
   isDark: boolean;
+  /** The largest multiple of its size at which text is drawn. */
+  maxFontScale: number;
   colors: Record<ColorToken, string>;
 }
 
@@ -52,8 +52,6 @@ const darkColors: Theme['colors'] = {
   warning: '#F0B955',
   error: '#FF8F85',
   inputBackground: '#080C0F',
-  inputText: '#EEF5F8',
-  inputTextMuted: '#9DB1BC',
   inputSelection: '#2A86B3',
   scrim: '#000000BF',
   sand: '#3A3323',
@@ -81,8 +79,6 @@ const nightColors: Theme['colors'] = {
   warning: '#FF0000',
   error: '#FF0000',
   inputBackground: '#000000',
-  inputText: '#FF0000',
-  inputTextMuted: '#F00000',
   inputSelection: '#990000',
   scrim: '#000000D9',
   sand: '#1F0000',
@@ -93,9 +89,9 @@ const nightColors: Theme['colors'] = {
 };
 
 export const THEMES: Record<ThemeName, Theme> = {
-  light: {name: 'light', isDark: false, colors: lightColors},
-  dark: {name: 'dark', isDark: true, colors: darkColors},
-  night: {name: 'night', isDark: true, colors: nightColors},
+  light: {name: 'light', isDark: false, maxFontScale: 2, colors: lightColors},
+  dark: {name: 'dark', isDark: true, maxFontScale: 2, colors: darkColors},
+  night: {name: 'night', isDark: true, maxFontScale: 2, colors: nightColors},
 };
 
 /** Remaps the page colors, so that generic components render on the brand color. */
@@ -116,6 +112,12 @@ export function createBrandTheme(theme: Theme = THEMES.light): Theme {
       success: onBrand,
       warning: onBrand,
       error: onBrand,
+      inputBackground: brandSelected,
     },
   };
+}
+
+/** For a footer or an overlay: it does not scroll, so it must leave room for the page. */
+export function createFixedBarTheme(theme: Theme = THEMES.light): Theme {
+  return {...theme, maxFontScale: 1.3};
 }

@@ -8,7 +8,11 @@ interface TextStyleProps {
   $align?: 'center' | 'right';
 }
 
-export const BodyText = styled.Text<TextStyleProps>`
+export const BodyText = styled.Text.attrs<TextStyleProps>(
+  ({theme, maxFontSizeMultiplier = theme.maxFontScale}) => ({
+    maxFontSizeMultiplier,
+  }),
+)`
   flex-shrink: 1;
   color: ${({theme, $color = 'text'}) => theme.colors[$color]};
   font-family: ${({$font = 'regular'}) => FONTS[$font]};
@@ -35,8 +39,18 @@ export const SectionTitle = styled(RowTitle).attrs({
   line-height: 24px;
 `;
 
+/** Both platforms scale their own titles less than body text. */
+const MAX_DISPLAY_FONT_SCALE = 1.5;
+
 /** A large figure, or a title that is not a heading. */
-export const DisplayText = styled(BodyText)`
+export const DisplayText = styled(BodyText).attrs(
+  ({maxFontSizeMultiplier}) => ({
+    maxFontSizeMultiplier: Math.min(
+      maxFontSizeMultiplier ?? Infinity,
+      MAX_DISPLAY_FONT_SCALE,
+    ),
+  }),
+)`
   color: ${({theme, $color = 'primary'}) => theme.colors[$color]};
   font-family: ${FONTS.bold};
   font-size: 25px;

@@ -12,6 +12,7 @@ import {useSession} from '../app-context';
 import {Button} from '../generic/Button';
 import {Checkbox} from '../generic/Checkbox';
 import {Notice} from '../generic/Notice';
+import {useToast} from '../generic/Toast';
 import {
   EmailField,
   PasswordField,
@@ -47,6 +48,8 @@ export function SignUpForm({
   const {t} = useTranslation();
   const {account, signUp, requestScientistRole} = useSession(state => state);
   const [isScientist, setIsScientist] = useState(false);
+  const [hasRequestFailed, setHasRequestFailed] = useState(false);
+  const showToast = useToast();
   const form = useAccountForm({
     schema: isScientist ? scientistSchema : citizenSchema,
     initialValues: {email, password: '', institution: '', justification: ''},
@@ -55,13 +58,19 @@ export function SignUpForm({
         await signUp(credentials);
       }
       if (request) {
-        await requestScientistRole(request);
+        await requestScientistRole(request).catch(error => {
+          setHasRequestFailed(true);
+          throw error;
+        });
       }
       onSignedIn(credentials.email);
+      if (request) {
+        showToast(t('account.scientist.sent'));
+      }
     },
   });
   // The account exists and only the request remains, so a retry sends that alone.
-  if (account && isScientist) {
+  if (account && hasRequestFailed) {
     return (
       <>
         <Notice

@@ -57,7 +57,7 @@ export function PasswordField({
       trailing={
         <IconButton
           icon={isVisible ? EyeOff : Eye}
-          color="inputTextMuted"
+          color="textMuted"
           label={
             isVisible ? t('account.hidePassword') : t('account.showPassword')
           }

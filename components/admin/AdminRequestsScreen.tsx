@@ -1,11 +1,10 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import {type ReactElement, useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
-import {useTheme} from 'styled-components/native';
 import type {PendingRequest} from '../../models/account';
 import {useSession} from '../app-context';
 import {EmptyState} from '../generic/EmptyState';
+import {LoadingIndicator} from '../generic/LoadingIndicator';
 import {Notice} from '../generic/Notice';
 import {Screen} from '../generic/Screen';
 import {useAsyncAction} from '../generic/use-async-action';
@@ -13,7 +12,6 @@ import {RequestRow} from './RequestRow';
 
 export function AdminRequestsScreen(): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const listPendingRequests = useSession(state => state.listPendingRequests);
   const [requests, setRequests] = useState<PendingRequest[]>();
   const {runAction, isBusy, errorMessage} = useAsyncAction();
@@ -23,13 +21,7 @@ export function AdminRequestsScreen(): ReactElement {
   useEffect(loadRequests, [loadRequests]);
   return (
     <Screen title={t('admin.title')}>
-      {isBusy && !requests && (
-        <ActivityIndicator
-          size="large"
-          aria-label={t('admin.loading')}
-          color={colors.primary}
-        />
-      )}
+      {isBusy && !requests && <LoadingIndicator label={t('admin.loading')} />}
       {errorMessage ? (
         <Notice
           severity="error"

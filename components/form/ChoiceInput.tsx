@@ -6,11 +6,11 @@ import type {ChoiceField, MultipleChoiceField} from '../../models/fields';
 import {toggleOption} from '../../models/form-fields';
 import {BodyText, CaptionText} from '../../stylesheets/typography';
 import {Chip} from '../generic/Chip';
+import {ChipGrid} from '../generic/grids';
+import {IllustratedOption} from '../generic/IllustratedOption';
 import {LabeledField} from '../generic/LabeledField';
 import {useFieldText} from '../generic/use-field-text';
 import {Artwork} from '../species/Artwork';
-import {ChipGrid} from './grids';
-import {IllustratedOption} from './IllustratedOption';
 import type {InputProps} from './input-props';
 
 /** Keyed by `<field name>.<option>`. */

@@ -5,9 +5,9 @@ import {addDays, type CalendarDate} from '../../models/calendar-date';
 import type {DateField} from '../../models/fields';
 import {useDependencies, useSettings} from '../app-context';
 import {Chip} from '../generic/Chip';
+import {ChipGrid} from '../generic/grids';
 import {LabeledField} from '../generic/LabeledField';
 import {useFormatters} from '../generic/use-formatters';
-import {ChipGrid} from './grids';
 import type {InputProps} from './input-props';
 
 interface DateInputProps extends InputProps<DateField> {

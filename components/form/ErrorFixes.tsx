@@ -9,10 +9,10 @@ import {
 import type {FormError} from '../../models/form-fields';
 import type {FormValues} from '../../models/form-values';
 import {Button} from '../generic/Button';
+import {ChipGrid} from '../generic/grids';
 import {useToast} from '../generic/Toast';
 import {useCoordinateFormatter} from '../map/use-coordinate-formatter';
 import {useFormActions} from './form-context';
-import {ChipGrid} from './grids';
 import {COORDINATE_DECIMAL_COUNT} from './LocationSummary';
 import {useNumberText} from './use-number-text';
 

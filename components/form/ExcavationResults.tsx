@@ -7,8 +7,6 @@ import {Notice} from '../generic/Notice';
 import {useFieldText} from '../generic/use-field-text';
 
 const RESULT_NAMES = ['hatchingSuccessPct', 'emergenceSuccessPct'] as const;
-/** The footer does not scroll, and must leave room for the focused input. */
-const MAX_FONT_SCALE = 1.3;
 
 export const ExcavationResults = memo(
   (success: Partial<ExcavationSuccess>): ReactElement => {
@@ -17,10 +15,8 @@ export const ExcavationResults = memo(
       <Row $gap={8} $align="flex-end">
         {RESULT_NAMES.map(name => (
           <FlexColumn key={name} accessible testID={name}>
-            <CaptionText $align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {getFieldLabel(name)}
-            </CaptionText>
-            <DisplayText $align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <CaptionText $align="center">{getFieldLabel(name)}</CaptionText>
+            <DisplayText $align="center">
               {formatPercentage(success[name] ?? null)}
             </DisplayText>
           </FlexColumn>

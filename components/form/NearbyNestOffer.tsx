@@ -10,6 +10,7 @@ import {FlexColumn, Row} from '../../stylesheets/layout';
 import {CaptionText, RowTitle} from '../../stylesheets/typography';
 import {Button} from '../generic/Button';
 import {IconButton} from '../generic/IconButton';
+import {useKeyboardVisibility} from '../generic/use-keyboard-visibility';
 import {useDistanceFormatter} from '../map/use-distance-formatter';
 import {useNestHistories} from '../nests/use-nest-histories';
 import {useNestNameFormatter} from '../nests/use-nest-name-formatter';
@@ -34,10 +35,16 @@ export const NearbyNestOffer = memo(
     const formatNestName = useNestNameFormatter();
     const histories = useNestHistories();
     const [dismissedNestId, setDismissedNestId] = useState<string>();
+    // Above the keyboard, a small phone has no room for both the offer and the input.
+    const isKeyboardVisible = useKeyboardVisibility();
     const isLinked = linkedNestId !== null && histories.has(linkedNestId);
     const nearestNest =
       !isLinked && findNearestNest(histories.values(), location, observedOn);
-    if (!nearestNest || nearestNest.history.nest.id === dismissedNestId) {
+    if (
+      isKeyboardVisible ||
+      !nearestNest ||
+      nearestNest.history.nest.id === dismissedNestId
+    ) {
       return null;
     }
 
@@ -46,7 +53,7 @@ export const NearbyNestOffer = memo(
       <Row $gap={4}>
         <FlexColumn>
           <RowTitle numberOfLines={2}>{formatNestName(history.nest)}</RowTitle>
-          <CaptionText numberOfLines={2}>
+          <CaptionText>
             {t('form.nest.nearby', {distance: formatDistance(distanceM)})}
           </CaptionText>
         </FlexColumn>

@@ -8,13 +8,13 @@ import {Column} from '../../stylesheets/layout';
 import {BORDER_RADIUS} from '../../stylesheets/metrics';
 import {CaptionText, RowTitle} from '../../stylesheets/typography';
 import {useSession} from '../app-context';
+import {TileGrid} from '../generic/grids';
 import {Icon} from '../generic/Icon';
 import {NightModeButton} from '../generic/NightModeButton';
 import {Screen} from '../generic/Screen';
 import {Touchable} from '../generic/Touchable';
 import {ICON_BY_TYPE} from '../generic/type-icons';
 import type {ScreenProps} from '../navigation-types';
-import {TileGrid} from './grids';
 import {UnfinishedFormNotice} from './UnfinishedFormNotice';
 
 /** Three rows nearly fill the window, which brings them within reach of a thumb. */

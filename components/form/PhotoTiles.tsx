@@ -8,11 +8,11 @@ import type {PhotoReference} from '../../models/observation';
 import {Panel} from '../../stylesheets/layout';
 import {useDependencies} from '../app-context';
 import {Dialog} from '../generic/Dialog';
+import {TileGrid} from '../generic/grids';
 import {Icon} from '../generic/Icon';
 import {Photo} from '../generic/Photo';
 import {Touchable} from '../generic/Touchable';
 import {useFormActions} from './form-context';
-import {TileGrid} from './grids';
 
 interface PhotoTilesProps {
   observationId: string;

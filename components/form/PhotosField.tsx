@@ -9,6 +9,7 @@ import type {FormPhoto} from '../../models/form-values';
 import {MAX_PHOTO_COUNT} from '../../models/limits';
 import {CaptionText} from '../../stylesheets/typography';
 import {Button} from '../generic/Button';
+import {ChipGrid} from '../generic/grids';
 import {LabeledField} from '../generic/LabeledField';
 import {NoFlashReminder} from '../generic/NoFlashReminder';
 import {StatusLabel} from '../generic/StatusLabel';
@@ -16,7 +17,6 @@ import {DeviceFailureNotice} from './DeviceFailureNotice';
 import {FieldContainer} from './FieldContainer';
 import {type PhotoImportStatus, useFormActions} from './form-context';
 import {PhotoTiles} from './PhotoTiles';
-import {ChipGrid} from './grids';
 import {useErrorMessage} from './use-error-message';
 
 interface PhotosFieldProps {

@@ -6,14 +6,14 @@ import {parseValidDetails} from '../../models/form-validation';
 import type {FormValues} from '../../models/form-values';
 import type {SpeciesCode} from '../../models/species-codes';
 import {BodyText, CaptionText} from '../../stylesheets/typography';
+import {TileGrid} from '../generic/grids';
 import {Icon} from '../generic/Icon';
+import {IllustratedOption} from '../generic/IllustratedOption';
 import {LabeledField} from '../generic/LabeledField';
 import {Touchable} from '../generic/Touchable';
 import {IdentificationModal} from '../identification/IdentificationModal';
 import {SpeciesIllustration} from '../species/SpeciesIllustration';
 import {useFormActions} from './form-context';
-import {TileGrid} from './grids';
-import {IllustratedOption} from './IllustratedOption';
 import {useStableSpeciesOrder} from './use-stable-species-order';
 
 interface SpeciesFieldProps {

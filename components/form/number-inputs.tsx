@@ -8,11 +8,12 @@ import type {NumberField} from '../../models/fields';
 import {stepNumberInput} from '../../models/form-fields';
 import {Column, Row} from '../../stylesheets/layout';
 import {MIN_TOUCH_SIZE} from '../../stylesheets/metrics';
-import {BodyText, CaptionText, RowTitle} from '../../stylesheets/typography';
+import {CaptionText, RowTitle} from '../../stylesheets/typography';
 import {FieldError} from '../generic/FieldError';
 import {IconButton} from '../generic/IconButton';
 import {InputBox} from '../generic/InputBox';
 import {TextField} from '../generic/TextField';
+import {WrappingColumn} from '../generic/WrappingColumn';
 import {useFormActions} from './form-context';
 import type {InputProps} from './input-props';
 import {useNumberText} from './use-number-text';
@@ -20,14 +21,6 @@ import {useNumberText} from './use-number-text';
 /** Widths in dp at the default text size. */
 const MIN_LABEL_WIDTH = 116;
 const COUNT_TEXT_WIDTH = 60;
-
-const UnitLabel = styled(BodyText)`
-  padding-right: 12px;
-`;
-
-const CountLabel = styled.View<{$fontScale: number}>`
-  flex: 1 1 ${({$fontScale}) => MIN_LABEL_WIDTH * $fontScale}px;
-`;
 
 const Stepper = styled.View<{$fontScale: number}>`
   width: ${({$fontScale}) => 2 * MIN_TOUCH_SIZE + COUNT_TEXT_WIDTH * Math.max($fontScale, 1)}px;
@@ -62,7 +55,7 @@ export function DecimalInput(props: InputProps<NumberField>): ReactElement {
       label={label}
       hint={hint}
       error={error}
-      trailing={<UnitLabel $color="textMuted">{unitLabel}</UnitLabel>}
+      unit={unitLabel}
       {...useNumberBinding(props)}
     />
   );
@@ -77,11 +70,11 @@ export function CountInput(props: InputProps<NumberField>): ReactElement {
   return (
     <Column $gap={6}>
       <Row $gap={8} $wrap>
-        <CountLabel $fontScale={fontScale}>
+        <WrappingColumn minWidth={MIN_LABEL_WIDTH}>
           <RowTitle $color="primary">
             {unitLabel ? `${label} (${unitLabel})` : label}
           </RowTitle>
-        </CountLabel>
+        </WrappingColumn>
         <Stepper $fontScale={fontScale}>
           <InputBox
             label={label}

@@ -13,7 +13,7 @@ interface EmptyStateProps {
 }
 
 const Container = styled(Column)`
-  padding: 32px 24px;
+  padding: 32px 12px;
 `;
 
 const IconCircle = styled.View`

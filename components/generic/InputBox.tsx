@@ -4,6 +4,7 @@ import styled, {useTheme} from 'styled-components/native';
 import {Row} from '../../stylesheets/layout';
 import {BORDER_RADIUS, FONTS, MIN_TOUCH_SIZE} from '../../stylesheets/metrics';
 import type {ColorToken} from '../../stylesheets/themes';
+import {BodyText} from '../../stylesheets/typography';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   /** Read by screen readers. */
@@ -12,6 +13,8 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   /** Rendered inside the border, before and after the text. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown after the text, such as `cm`. */
+  unit?: string;
   ref?: Ref<TextInput>;
 }
 
@@ -30,10 +33,14 @@ const Input = styled.TextInput`
   padding: 10px;
   outline-width: 0px;
   outline-style: solid;
-  color: ${({theme}) => theme.colors.inputText};
+  color: ${({theme}) => theme.colors.text};
   font-family: ${FONTS.regular};
   font-size: 17px;
   text-align: ${({textAlign = 'left'}) => textAlign};
+`;
+
+const UnitLabel = styled(BodyText)`
+  padding-right: 12px;
 `;
 
 /** A themed text input without a visible label. Forms use `TextField`. */
@@ -42,6 +49,7 @@ export function InputBox({
   isInvalid = false,
   leading,
   trailing,
+  unit,
   ...inputProps
 }: InputBoxProps): ReactElement {
   const {colors, isDark} = useTheme();
@@ -55,9 +63,9 @@ export function InputBox({
       <Input
         aria-label={label}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.inputTextMuted}
+        placeholderTextColor={colors.textMuted}
         selectionColor={colors.inputSelection}
-        cursorColor={colors.inputText}
+        cursorColor={colors.text}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
         {...inputProps}
         onFocus={event => {
@@ -69,6 +77,7 @@ export function InputBox({
           inputProps.onBlur?.(event);
         }}
       />
+      {unit ? <UnitLabel $color="textMuted">{unit}</UnitLabel> : null}
       {trailing}
     </Frame>
   );

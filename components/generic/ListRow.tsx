@@ -24,7 +24,7 @@ const Container = styled(Touchable)`
   align-items: center;
   gap: 12px;
   min-height: 56px;
-  padding: 8px 0px;
+  padding: 10px 0px;
   ${bottomDivider}
 `;
 

@@ -3,9 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactElement, ReactNode} from 'react';
+import styled from 'styled-components/native';
 import {FlexColumn, Panel, Row} from '../../stylesheets/layout';
+import type {ColorToken} from '../../stylesheets/themes';
 import {BodyText, RowTitle} from '../../stylesheets/typography';
-import {Button, type ButtonProps} from './Button';
+import type {ButtonProps} from './Button';
+import {FlexButton} from './FlexButton';
 import {Icon, type IconComponent} from './Icon';
 import {useAnnouncement} from './use-announcement';
 
@@ -25,6 +28,11 @@ interface NoticeProps {
   children?: ReactNode;
 }
 
+const Container = styled(Panel)<{$borderColor: ColorToken}>`
+  border-width: 1px;
+  border-color: ${({theme, $borderColor}) => theme.colors[$borderColor]};
+`;
+
 /** An inline message with optional actions. An error is announced. */
 export function Notice({
   severity = 'info',
@@ -38,7 +46,10 @@ export function Notice({
   const isError = severity === 'error';
   useAnnouncement(isError ? message : undefined);
   return (
-    <Panel role={isError ? 'alert' : undefined} $gap={10}>
+    <Container
+      role={isError ? 'alert' : undefined}
+      $borderColor={isError || severity === 'warning' ? style.color : 'surface'}
+      $gap={10}>
       <Row $gap={10} $align="flex-start">
         <Icon icon={icon ?? style.icon} color={style.color} />
         <FlexColumn $gap={2}>
@@ -48,12 +59,12 @@ export function Notice({
         </FlexColumn>
       </Row>
       {actions.length > 0 && (
-        <Row $gap={8} $justify="flex-end" $wrap>
+        <Row $gap={8} $wrap>
           {actions.map(action => (
-            <Button key={action.label} variant="secondary" {...action} />
+            <FlexButton key={action.label} variant="secondary" {...action} />
           ))}
         </Row>
       )}
-    </Panel>
+    </Container>
   );
 }

@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import styled, {ThemeProvider} from 'styled-components/native';
 import {FlexColumn, Page} from '../../stylesheets/layout';
 import {PAGE_PADDING} from '../../stylesheets/metrics';
+import {createFixedBarTheme} from '../../stylesheets/themes';
 import {PageTitle} from '../../stylesheets/typography';
 import {AppHeader} from './AppHeader';
 import {PageScrollView} from './PageScrollView';
@@ -64,7 +65,11 @@ export function PageLayout({
             children
           )}
         </FlexColumn>
-        {footer ? <Footer>{footer}</Footer> : null}
+        {footer ? (
+          <ThemeProvider theme={createFixedBarTheme}>
+            <Footer>{footer}</Footer>
+          </ThemeProvider>
+        ) : null}
       </KeyboardAvoidingBody>
     </InsetPage>
   );

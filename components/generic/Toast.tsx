@@ -9,9 +9,10 @@ import {
   useState,
 } from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import styled, {ThemeProvider} from 'styled-components/native';
 import {Row} from '../../stylesheets/layout';
 import {BORDER_RADIUS, PAGE_PADDING} from '../../stylesheets/metrics';
+import {createFixedBarTheme} from '../../stylesheets/themes';
 import {RowTitle} from '../../stylesheets/typography';
 import {useDependencies} from '../app-context';
 import {Icon} from './Icon';
@@ -57,10 +58,12 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <Container role="status" $gap={10} $bottom={bottom + BOTTOM_OFFSET}>
-          <Icon icon={CircleCheck} color="background" />
-          <RowTitle $color="background">{toast.message}</RowTitle>
-        </Container>
+        <ThemeProvider theme={createFixedBarTheme}>
+          <Container role="status" $gap={10} $bottom={bottom + BOTTOM_OFFSET}>
+            <Icon icon={CircleCheck} color="background" />
+            <RowTitle $color="background">{toast.message}</RowTitle>
+          </Container>
+        </ThemeProvider>
       )}
     </ToastContext>
   );

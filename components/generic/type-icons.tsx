@@ -7,14 +7,18 @@ import type {IconComponent, IconGlyphProps} from './Icon';
 
 /** Draws `pathData` on Lucide's 24-unit grid, with its stroke style. */
 function createOutlineIcon(pathData: string): IconComponent {
-  return function OutlineIcon({size, color}: IconGlyphProps): ReactElement {
+  return function OutlineIcon({
+    size,
+    color,
+    strokeWidth,
+  }: IconGlyphProps): ReactElement {
     return (
       <Svg width={size} height={size} viewBox="0 0 24 24">
         <Path
           d={pathData}
           fill="none"
           stroke={color}
-          strokeWidth={1.8}
+          strokeWidth={strokeWidth}
           strokeLinecap="round"
           strokeLinejoin="round"
         />

@@ -5,14 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
-import {Column, Row} from '../../stylesheets/layout';
+import {Column, FlexColumn, Row} from '../../stylesheets/layout';
 import {PAGE_PADDING} from '../../stylesheets/metrics';
 import {BodyText, PageTitle} from '../../stylesheets/typography';
 import {Button} from '../generic/Button';
 import {SpeciesIllustration} from '../species/SpeciesIllustration';
 
 const MAX_ILLUSTRATION_SIZE = 220;
-const MIN_TEXT_WIDTH = 140;
+/** Larger text needs the whole width, and the button must stay in view. */
+const MAX_ILLUSTRATED_FONT_SCALE = 1.3;
 
 const FullBleed = styled.View`
   margin: -${PAGE_PADDING}px -${PAGE_PADDING}px -12px;
@@ -22,12 +23,6 @@ const FullBleed = styled.View`
 const Content = styled(Column)`
   padding: 20px ${PAGE_PADDING}px 10px;
   background-color: ${({theme}) => theme.colors.surface};
-`;
-
-const TextColumn = styled(Column)<{$minWidth: number}>`
-  flex-grow: 1;
-  flex-shrink: 1;
-  flex-basis: ${({$minWidth}) => $minWidth}px;
 `;
 
 const RotatedIllustration = styled.View`
@@ -43,17 +38,19 @@ export function HomeBanner(): ReactElement {
   return (
     <FullBleed>
       <Content $gap={18}>
-        <Row $gap={8} $justify="center" $wrap>
-          <TextColumn $gap={6} $minWidth={MIN_TEXT_WIDTH * fontScale}>
+        <Row $gap={8}>
+          <FlexColumn $gap={6}>
             <PageTitle>{t('home.title')}</PageTitle>
             <BodyText>{t('home.subtitle')}</BodyText>
-          </TextColumn>
-          <RotatedIllustration>
-            <SpeciesIllustration
-              speciesCode="Cm"
-              size={Math.min((width - 64) / 2, MAX_ILLUSTRATION_SIZE)}
-            />
-          </RotatedIllustration>
+          </FlexColumn>
+          {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && (
+            <RotatedIllustration>
+              <SpeciesIllustration
+                speciesCode="Cm"
+                size={Math.min((width - 64) / 2, MAX_ILLUSTRATION_SIZE)}
+              />
+            </RotatedIllustration>
+          )}
         </Row>
         <Button
           icon={Plus}

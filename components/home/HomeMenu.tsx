@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useObservations} from '../app-context';
+import {useObservations, useSession} from '../app-context';
 import {ListRow} from '../generic/ListRow';
 import {ICON_BY_TYPE} from '../generic/type-icons';
 import {useFormatters} from '../generic/use-formatters';
@@ -15,22 +15,30 @@ export function HomeMenu(): ReactElement {
   const {formatNumber} = useFormatters();
   const count = useObservations(state => state.observationList.length);
   const pendingCount = useObservations(state => state.pendingCount);
+  const hasOnlyHiddenRecords = useObservations(
+    state => count === 0 && state.hiddenCount > 0,
+  );
+  const isGuest = useSession(state => state.account === null);
   return (
     <View>
       {pendingCount > 0 && (
         <ListRow
           icon={RefreshCw}
           title={t('sync.pending', {count: pendingCount})}
-          onPress={() => navigation.navigate('Sync')}
+          onPress={() => navigation.navigate(isGuest ? 'SignIn' : 'Sync')}
         />
       )}
       <ListRow
         icon={NotebookText}
         title={t('common.myObservations')}
-        subtitle={t('home.observationCount', {
-          count,
-          formattedCount: formatNumber(count),
-        })}
+        subtitle={
+          isGuest && hasOnlyHiddenRecords
+            ? undefined
+            : t('home.observationCount', {
+                count,
+                formattedCount: formatNumber(count),
+              })
+        }
         onPress={() => navigation.navigate('Tabs', {screen: 'Observations'})}
       />
       <ListRow

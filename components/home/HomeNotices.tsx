@@ -1,7 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SignInNotice} from '../account/SignInNotice';
 import {useObservations, useSession} from '../app-context';
 import {UnfinishedFormNotice} from '../form/UnfinishedFormNotice';
 import {NoFlashReminder} from '../generic/NoFlashReminder';
@@ -9,8 +8,7 @@ import {Notice} from '../generic/Notice';
 
 export function HomeNotices(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {account, expiredEmail} = useSession(state => state);
+  const isGuest = useSession(state => state.account === null);
   const unreadableCount = useObservations(state => state.unreadableCount);
   return (
     <>
@@ -22,23 +20,7 @@ export function HomeNotices(): ReactElement {
           message={t('home.unreadable', {count: unreadableCount})}
         />
       )}
-      {!account && (
-        <Notice
-          icon={CloudUpload}
-          severity={expiredEmail ? 'warning' : 'info'}
-          message={
-            expiredEmail
-              ? t('home.expiredPrompt', {email: expiredEmail})
-              : t('home.guestPrompt')
-          }
-          actions={[
-            {
-              label: t('account.signIn'),
-              onPress: () => navigation.navigate('SignIn'),
-            },
-          ]}
-        />
-      )}
+      {isGuest && <SignInNotice message={t('home.guestPrompt')} />}
     </>
   );
 }

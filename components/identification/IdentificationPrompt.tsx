@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Panel, Row} from '../../stylesheets/layout';
 import {SectionTitle} from '../../stylesheets/typography';
+import {FlexButton} from '../generic/FlexButton';
 import {ICON_BY_TYPE} from '../generic/type-icons';
-import {FlexButton} from './FlexButton';
 import type {IdentificationSubject} from './IdentificationModal';
 
 export function IdentificationPrompt({

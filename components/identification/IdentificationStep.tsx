@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Row} from '../../stylesheets/layout';
 import {PageTitle} from '../../stylesheets/typography';
 import {Button, type ButtonProps} from '../generic/Button';
+import {FlexButton} from '../generic/FlexButton';
 import {ModalScreen} from '../generic/ModalScreen';
 import {PageScrollView} from '../generic/PageScrollView';
-import {FlexButton} from './FlexButton';
 
 interface IdentificationStepProps {
   stepIndex: number;

@@ -91,7 +91,8 @@ export function TrackIdentification({
       ) : (
         <>
           <TextField
-            label={`${t('fields.labels.widthCm')} (${unitLabel})`}
+            label={t('fields.labels.widthCm')}
+            unit={unitLabel}
             hint={t('fields.hints.widthCm')}
             error={widthError}
             inputMode="decimal"

@@ -2,7 +2,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Panel, Row} from '../../stylesheets/layout';
-import {BodyText, DisplayText} from '../../stylesheets/typography';
+import {DisplayText, RowTitle} from '../../stylesheets/typography';
 import {useObservations} from '../app-context';
 import {EmptyState} from '../generic/EmptyState';
 import {NightModeButton} from '../generic/NightModeButton';
@@ -22,9 +22,9 @@ export function FindNestScreen({route}: ScreenProps<'FindNest'>): ReactElement {
       {markerCode ? (
         <Panel accessible>
           <Row $gap={12} $justify="space-between" $wrap>
-            <BodyText $color="primary">
+            <RowTitle $color="primary">
               {t('fields.labels.markerCode')}
-            </BodyText>
+            </RowTitle>
             <DisplayText $color="text">{markerCode}</DisplayText>
           </Row>
         </Panel>

@@ -4,11 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled, {useTheme} from 'styled-components/native';
+import styled, {ThemeProvider, useTheme} from 'styled-components/native';
 import {clampZoom, MAX_ZOOM, MIN_ZOOM} from '../../models/map-camera';
 import {frameLocation, LOCALITY_ZOOM} from '../../models/map-pin';
 import type {GpsLocation} from '../../services/location-service';
 import {FlexColumn, Panel} from '../../stylesheets/layout';
+import {createFixedBarTheme} from '../../stylesheets/themes';
 import {useDependencies, useSyncStatus} from '../app-context';
 import {Dialog} from '../generic/Dialog';
 import {StatusLabel} from '../generic/StatusLabel';
@@ -27,7 +28,7 @@ interface InteractiveMapProps extends BaseMapProps {
   extraControl?: ReactNode;
   /** Suspends the GPS while another screen covers the map. */
   isPaused?: boolean;
-  /** Called when "My position" centres the map on a fix. */
+  /** Called when "My location" centres the map on a fix. */
   onLocate?(location: GpsLocation): void;
   /** The markers. */
   children: ReactNode;
@@ -117,15 +118,17 @@ export function InteractiveMap({
       </FlexColumn>
       <MapLegend camera={camera} credit={credit} />
       {source.isDetailRequested && !isOnline && (
-        <OfflineBanner role="status">
-          <StatusLabel
-            icon={WifiOff}
-            color="text"
-            label={t(
-              `map.detailedMap.${source.kind === 'tiles' ? 'cachedOnly' : 'offline'}`,
-            )}
-          />
-        </OfflineBanner>
+        <ThemeProvider theme={createFixedBarTheme}>
+          <OfflineBanner role="status">
+            <StatusLabel
+              icon={WifiOff}
+              color="text"
+              label={t(
+                `map.detailedMap.${source.kind === 'tiles' ? 'cachedOnly' : 'offline'}`,
+              )}
+            />
+          </OfflineBanner>
+        </ThemeProvider>
       )}
       <MapControls>
         <MapButton

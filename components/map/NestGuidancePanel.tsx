@@ -11,7 +11,7 @@ import {
   type NestGuidance,
   updateCourse,
 } from '../../models/nest-guidance';
-import {bottomDivider, Column, Row} from '../../stylesheets/layout';
+import {Column} from '../../stylesheets/layout';
 import {
   BodyText,
   CaptionText,
@@ -22,6 +22,7 @@ import {Icon} from '../generic/Icon';
 import {Notice} from '../generic/Notice';
 import {ICON_BY_TYPE} from '../generic/type-icons';
 import {useAnnouncement} from '../generic/use-announcement';
+import {ValueRow} from '../generic/ValueRow';
 import {NestDial} from './NestDial';
 import {useDistanceFormatter} from './use-distance-formatter';
 import {useUserLocation} from './use-user-location';
@@ -29,11 +30,6 @@ import {useUserLocation} from './use-user-location';
 const DistanceText = styled(DisplayText).attrs({maxFontSizeMultiplier: 1.3})`
   font-size: 48px;
   line-height: 56px;
-`;
-
-const DividedRow = styled(Row)`
-  padding: 10px 0px;
-  ${bottomDivider}
 `;
 
 function AccuracyRow({
@@ -46,14 +42,14 @@ function AccuracyRow({
   const {t} = useTranslation();
   const formatDistance = useDistanceFormatter();
   return (
-    <DividedRow accessible $gap={12} $justify="space-between">
-      <BodyText $color="primary">{label}</BodyText>
-      <RowTitle>
-        {accuracyM === null
+    <ValueRow
+      label={label}
+      value={
+        accuracyM === null
           ? t('map.findNest.unknownAccuracy')
-          : `±\u00A0${formatDistance(accuracyM)}`}
-      </RowTitle>
-    </DividedRow>
+          : `±\u00A0${formatDistance(accuracyM)}`
+      }
+    />
   );
 }
 

@@ -4,13 +4,12 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Plus from 'lucide-react-native/icons/plus';
 import {type ReactElement, useLayoutEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
-import {useTheme} from 'styled-components/native';
 import {projectObservations} from '../../models/map-clusters';
 import {Column} from '../../stylesheets/layout';
 import {SectionTitle} from '../../stylesheets/typography';
 import {useObservations} from '../app-context';
 import {EmptyState} from '../generic/EmptyState';
+import {LoadingIndicator} from '../generic/LoadingIndicator';
 import {Screen} from '../generic/Screen';
 import {StatusLabel} from '../generic/StatusLabel';
 import {useFormatters} from '../generic/use-formatters';
@@ -23,7 +22,6 @@ export function ObservationMapScreen({
   navigation,
 }: ScreenProps<'ObservationMap'>): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const {formatNumber} = useFormatters();
   const observations = useObservations(state => state.observationList);
   const isLoading = useObservations(state => state.isLoading);
@@ -47,11 +45,7 @@ export function ObservationMapScreen({
     return (
       <Screen>
         {isLoading ? (
-          <ActivityIndicator
-            size="large"
-            color={colors.primary}
-            aria-label={t('map.observations.loading')}
-          />
+          <LoadingIndicator label={t('observations.loading')} />
         ) : (
           <EmptyState
             icon={MapIcon}

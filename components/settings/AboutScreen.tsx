@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column} from '../../stylesheets/layout';
-import {BodyText, RowTitle} from '../../stylesheets/typography';
+import {BodyText, SectionTitle} from '../../stylesheets/typography';
 import {Screen} from '../generic/Screen';
 
 const CREDITS = ['map', 'species', 'font', 'icons', 'translations'] as const;
@@ -12,10 +12,10 @@ export function AboutScreen(): ReactElement {
     <Screen title={t('settings.about.title')}>
       <BodyText>{t('settings.about.description')}</BodyText>
       {CREDITS.map(credit => (
-        <Column key={credit}>
-          <RowTitle $color="primary">
+        <Column key={credit} $gap={4}>
+          <SectionTitle>
             {t(`settings.about.credits.${credit}.title`)}
-          </RowTitle>
+          </SectionTitle>
           <BodyText>{t(`settings.about.credits.${credit}.text`)}</BodyText>
         </Column>
       ))}

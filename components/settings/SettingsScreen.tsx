@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('common.tabs.Settings')}>
       <LanguagePicker />
-      <Column $gap={6}>
+      <Column $gap={account ? 8 : 0}>
         <SectionTitle>{t('settings.sections.account')}</SectionTitle>
         {account ? <AccountRows account={account} /> : <GuestRows />}
       </Column>

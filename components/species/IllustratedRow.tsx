@@ -1,10 +1,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import styled from 'styled-components/native';
-import {bottomDivider, FlexColumn} from '../../stylesheets/layout';
+import {bottomDivider, Row} from '../../stylesheets/layout';
 import {RowTitle} from '../../stylesheets/typography';
 import {Icon} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
+import {WrappingColumn} from '../generic/WrappingColumn';
 
 interface IllustratedRowProps {
   illustration: ReactNode;
@@ -13,6 +14,12 @@ interface IllustratedRowProps {
   children: ReactNode;
   onPress(): void;
 }
+
+const MIN_TEXT_WIDTH = 100;
+
+const Content = styled(Row)`
+  flex: 1;
+`;
 
 const Container = styled(Touchable)`
   flex-direction: row;
@@ -30,11 +37,13 @@ export function IllustratedRow({
 }: IllustratedRowProps): ReactElement {
   return (
     <Container onPress={onPress}>
-      {illustration}
-      <FlexColumn $gap={3}>
-        <RowTitle>{title}</RowTitle>
-        {children}
-      </FlexColumn>
+      <Content $gap={12} $wrap>
+        {illustration}
+        <WrappingColumn minWidth={MIN_TEXT_WIDTH} $gap={3}>
+          <RowTitle>{title}</RowTitle>
+          {children}
+        </WrappingColumn>
+      </Content>
       <Icon icon={ChevronRight} color="outline" size={20} />
     </Container>
   );

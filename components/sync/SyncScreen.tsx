@@ -1,13 +1,15 @@
 import {type ReactElement, useLayoutEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlexColumn} from '../../stylesheets/layout';
-import {BodyText} from '../../stylesheets/typography';
+import {GrowingColumn} from '../../stylesheets/layout';
+import {CaptionText} from '../../stylesheets/typography';
 import {useSyncStatus} from '../app-context';
 import {Button} from '../generic/Button';
+import {EmptyState} from '../generic/EmptyState';
+import {useAnnouncement} from '../generic/use-announcement';
 import type {ScreenProps} from '../navigation-types';
 import {BrandScreen} from '../onboarding/BrandScreen';
 import {SyncProgressView} from './SyncProgressView';
-import {SyncResultView} from './SyncResultView';
+import {useSyncResult} from './use-sync-result';
 import {useSyncSummary} from './use-sync-summary';
 
 /** Starts a sync when it opens, and shows its progress and result. */
@@ -15,26 +17,32 @@ export function SyncScreen({navigation}: ScreenProps<'Sync'>): ReactElement {
   const {t} = useTranslation();
   const {progress, syncNow} = useSyncStatus(state => state);
   const summary = useSyncSummary();
+  const {action, ...result} = useSyncResult();
+  useAnnouncement(progress ? undefined : result.title);
   useLayoutEffect(() => {
     syncNow();
   }, [syncNow]);
   return (
-    <BrandScreen>
-      <FlexColumn $justify="center" $gap={16}>
-        {progress ? (
-          <>
-            <SyncProgressView progress={progress} />
-            <Button
-              variant="secondary"
-              label={t('sync.running.leave')}
-              onPress={navigation.goBack}
-            />
-          </>
+    <BrandScreen
+      footer={
+        progress ? (
+          <Button
+            variant="secondary"
+            label={t('sync.running.leave')}
+            onPress={navigation.goBack}
+          />
         ) : (
-          <SyncResultView />
+          <Button {...action} />
+        )
+      }>
+      <GrowingColumn $justify="center">
+        {progress ? (
+          <SyncProgressView progress={progress} />
+        ) : (
+          <EmptyState {...result} />
         )}
-      </FlexColumn>
-      {summary ? <BodyText $align="center">{summary}</BodyText> : null}
+      </GrowingColumn>
+      {summary ? <CaptionText $align="center">{summary}</CaptionText> : null}
     </BrandScreen>
   );
 }

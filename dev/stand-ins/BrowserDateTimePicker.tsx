@@ -32,13 +32,13 @@ export function BrowserDateTimePicker({
       <div
         className="date-time-picker"
         data-theme={theme.name}
-        style={{color: theme.colors.inputText}}>
+        style={{color: theme.colors.text}}>
         <input
           required
           type={mode}
           aria-label={title}
           lang={language}
-          style={{background: theme.colors.inputBackground}}
+          style={{background: theme.colors.background}}
           defaultValue={value}
           max={mode === 'date' ? maximumDate : undefined}
           onChange={({target}) =>

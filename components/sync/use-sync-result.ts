@@ -3,12 +3,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LogIn from 'lucide-react-native/icons/log-in';
-import type {ComponentProps, ReactElement} from 'react';
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ObservationsState} from '../../stores/store-types';
 import {useObservations, useSession, useSyncStatus} from '../app-context';
-import {EmptyState} from '../generic/EmptyState';
-import {useAnnouncement} from '../generic/use-announcement';
+import type {EmptyState} from '../generic/EmptyState';
 
 function hasRefusedObservation({observationsById}: ObservationsState): boolean {
   return [...observationsById.values()].some(
@@ -16,7 +15,8 @@ function hasRefusedObservation({observationsById}: ObservationsState): boolean {
   );
 }
 
-function useSyncResult(): ComponentProps<typeof EmptyState> {
+/** The outcome of the latest sync: an explanation and one action. */
+export function useSyncResult(): Required<ComponentProps<typeof EmptyState>> {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isGuest = useSession(state => state.account === null);
@@ -70,11 +70,4 @@ function useSyncResult(): ComponentProps<typeof EmptyState> {
     message: t('sync.complete.message'),
     action: doneAction,
   };
-}
-
-/** The outcome of the latest sync: an explanation and one action. */
-export function SyncResultView(): ReactElement {
-  const result = useSyncResult();
-  useAnnouncement(result.title);
-  return <EmptyState {...result} />;
 }

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import styled from 'styled-components/native';
-import {Button, type ButtonProps} from '../generic/Button';
+import {Button, type ButtonProps} from './Button';
 
 const Container = styled.View`
   flex-grow: 1;

@@ -3,8 +3,8 @@ import type {ReactElement, ReactNode} from 'react';
 import type {PressableProps} from 'react-native';
 import styled from 'styled-components/native';
 import {BORDER_RADIUS} from '../../stylesheets/metrics';
-import {Icon} from '../generic/Icon';
-import {Touchable} from '../generic/Touchable';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
 
 interface IllustratedOptionProps extends Pick<
   PressableProps,
