@@ -16,7 +16,13 @@ export function setFieldInput(
     ? {...values, notes: String(input ?? '')}
     : {
         ...values,
-        details: {...values.details, [field.name]: input === '' ? null : input},
+        details: {
+          ...values.details,
+          [field.name]: input === '' ? null : input,
+          // A nest with a code on its stake is marked.
+          ...(field.name === 'markerCode' &&
+            String(input ?? '').trim() !== '' && {marked: true}),
+        },
       };
 }
 
