@@ -125,7 +125,9 @@ export async function renderApp(options: RenderAppOptions = {}) {
     render(
       <App dependencies={dependencies} initialMetrics={INITIAL_METRICS} />,
     );
-    const storesPromise = factorySpy.mock.results[0]?.value;
+    const storesPromise = factorySpy.mock.results[0]?.value.catch(
+      () => undefined,
+    );
     factorySpy.mockRestore();
     await runAndFlush(() => storesPromise);
     await runAndFlush();
@@ -138,7 +140,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     fakeApi,
     credentials,
     observations,
-    /** The stores of the running app. */
+    /** The stores of the running app; undefined if its launch failed. */
     stores: await launchApp(),
     /** Kills the app and launches it on the same storage. */
     async relaunchApp() {
