@@ -10,7 +10,7 @@ import {parseTags} from './tags';
 export type Sighting = SummaryOfType<'live'>;
 
 /** Maps each parsed tag to the sightings that list it. */
-export type TagIndex = ReadonlyMap<string, readonly Sighting[]>;
+type TagIndex = ReadonlyMap<string, readonly Sighting[]>;
 
 export interface LengthMeasurement {
   observedAt: string;
@@ -29,13 +29,11 @@ export interface Growth {
 const DAYS_PER_YEAR = 365.25;
 const MIN_GROWTH_RATE_PERIOD_DAYS = 180;
 
-export const getSightingTags = memoizeByIdentity((sighting: Sighting) =>
+const getSightingTags = memoizeByIdentity((sighting: Sighting) =>
   parseTags(sighting.details.tagId ?? ''),
 );
 
-export function buildTagIndex(
-  observations: readonly ObservationSummary[],
-): TagIndex {
+function buildTagIndex(observations: readonly ObservationSummary[]): TagIndex {
   const index = new Map<string, Sighting[]>();
   for (const observation of observations) {
     if (observation.type === 'live' && observation.details.tagId) {
@@ -48,6 +46,8 @@ export function buildTagIndex(
   }
   return index;
 }
+
+export const getTagIndex = memoizeByIdentity(buildTagIndex);
 
 /** Adds every tag seen together with one of `initialTags`, transitively: tags get replaced. */
 function collectTurtleTags(

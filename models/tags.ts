@@ -13,6 +13,19 @@ const TAG_BOUNDARY_PATTERNS = [
   /(?<=\d{4}) (?=\d{4})/g,
 ];
 
+/** Splits text that has no separator, and removes spaces and punctuation. */
+function splitSegment(segment: string): string[] {
+  if (/^[A-Z\d]*$/.test(segment)) {
+    return [segment];
+  }
+  return TAG_BOUNDARY_PATTERNS.reduce(
+    (result, pattern) => result.replace(pattern, ','),
+    segment.replace(/[^A-Z\d\s]/g, '').replace(/\s+/g, ' '),
+  )
+    .replace(/ /g, '')
+    .split(',');
+}
+
 /**
  * Extracts the distinct tags of a `tagId`, in upper case and without spaces or
  * punctuation. Text without a digit, such as "none", is not a tag.
@@ -23,13 +36,7 @@ export function parseTags(text: string): string[] {
     .toUpperCase()
     .replace(ANNOTATION_PATTERN, ',')
     .split(SEPARATOR_PATTERN)
-    .flatMap(segment =>
-      TAG_BOUNDARY_PATTERNS.reduce(
-        (result, pattern) => result.replace(pattern, ','),
-        segment.replace(/[^A-Z\d\s]/g, '').replace(/\s+/g, ' '),
-      ).split(','),
-    )
-    .map(tag => tag.replace(/ /g, ''))
+    .flatMap(segment => splitSegment(segment.trim()))
     .filter(tag => /\d/.test(tag));
   return [...new Set(tags)];
 }

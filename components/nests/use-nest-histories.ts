@@ -3,7 +3,7 @@ import {memoizeByIdentity} from '../../models/memoize';
 import {buildNestHistories, type NestHistory} from '../../models/nest-history';
 import {useObservations} from '../app-context';
 
-export type LoggedNestHistory = NestHistory<LoggedObservation>;
+type LoggedNestHistory = NestHistory<LoggedObservation>;
 
 const getNestHistories = memoizeByIdentity(
   buildNestHistories<LoggedObservation>,

@@ -4,11 +4,10 @@ import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
-import {memoizeByIdentity} from '../../models/memoize';
 import {
-  buildTagIndex,
   computeGrowth,
   findEarlierSightings,
+  getTagIndex,
   type Growth,
   type LengthMeasurement,
   type Sighting,
@@ -31,8 +30,6 @@ interface TagHistoryProps extends LengthMeasurement {
 }
 
 const MAX_ROW_COUNT = 4;
-
-const getTagIndex = memoizeByIdentity(buildTagIndex);
 
 const SightingButton = styled(Touchable)`
   justify-content: center;

@@ -57,7 +57,8 @@ export function StatisticsFigures({
   const {firstDate, maxCclCm, excavatedNestCount} = statistics;
   return (
     <>
-      <View>
+      {/* The page has no control, and a keyboard needs a focus target to scroll it. */}
+      <View tabIndex={0}>
         <CountRow
           label={t('statistics.labels.observations')}
           value={observationCount}

@@ -1,5 +1,5 @@
 import {
-  buildTagIndex,
+  getTagIndex,
   computeGrowth,
   countTaggedTurtles,
   findEarlierSightings,
@@ -52,7 +52,7 @@ describe('a turtle whose tags were replaced', () => {
     ['2025-05-01', 'PF1000'],
     ['2025-05-02', 'none'],
   ].map(([date, tagId]) => createObservation('live', date, {tagId}));
-  const index = buildTagIndex(sightings);
+  const index = getTagIndex(sightings);
 
   test('has its earlier sightings under every tag, without the record itself', () => {
     const {id, observedAt} = sightings[2];

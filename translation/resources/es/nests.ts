@@ -18,7 +18,7 @@ export const nests: typeof english = {
     openWindow:
       'Fecha de puesta desconocida: puede eclosionar hasta el {{endDate}}',
     closedWindow: 'Debía eclosionar a más tardar el {{endDate}}',
-    emerged: 'Primera emergencia el {{date}}',
+    emerged: 'Primer nacimiento el {{date}}',
   },
   advice: {
     wait: 'No excavar antes del {{date}}.',
@@ -31,7 +31,7 @@ export const nests: typeof english = {
   laid: 'Puesta',
   logged: 'Nido registrado',
   followUp: {
-    emergence: 'Registrar una emergencia',
+    emergence: 'Registrar un nacimiento',
     predator: 'Registrar un depredador',
     excavation: 'Registrar la excavación',
   },
