@@ -12,7 +12,7 @@ const START_OF_SCAN_MARKER = Buffer.from([0xff, 0xda]);
 const MAX_SCAN_COUNT = 500;
 
 /** Optimised Huffman tables would double the encoding time for a small gain. */
-const JPEG_OPTIONS = {quality: 85, optimiseCoding: false};
+export const JPEG_OPTIONS = {quality: 85, optimiseCoding: false};
 
 // No input is decoded twice, so the operation cache would only retain memory.
 sharp.cache(false);
