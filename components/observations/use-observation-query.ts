@@ -9,6 +9,7 @@ import {
 } from '../../models/observation-query';
 import type {SearchLabels} from '../../models/observation-search';
 import {SPECIES_BY_CODE} from '../../models/species';
+import type {ObservationsState} from '../../stores/store-types';
 import {useObservations, useStores} from '../app-context';
 import {useFieldText} from '../generic/use-field-text';
 import {useFormatters} from '../generic/use-formatters';
@@ -36,6 +37,16 @@ function useSearchLabels(): SearchLabels {
   );
 }
 
+function revealLastSave(
+  query: ObservationQuery,
+  {observationList, lastSave}: ObservationsState,
+  labels: SearchLabels,
+): ObservationQuery {
+  return lastSave
+    ? adjustQueryAfterSave(observationList, query, labels, lastSave)
+    : query;
+}
+
 /** Holds the list's query, and relaxes it when it would hide a record that was just saved. */
 export function useObservationQuery(): QueryControls & {
   matches: readonly LoggedObservation[];
@@ -43,23 +54,18 @@ export function useObservationQuery(): QueryControls & {
   const store = useStores().observations;
   const observationList = useObservations(state => state.observationList);
   const labels = useSearchLabels();
-  const [query, setQuery] = useState(DEFAULT_QUERY);
+  // The first save can be what mounts the list.
+  const [query, setQuery] = useState(() =>
+    revealLastSave(DEFAULT_QUERY, store.getState(), labels),
+  );
 
   useEffect(
     () =>
       store.subscribe((state, previousState) => {
-        const {lastSave} = state;
         if (state.observationList.length === 0) {
           setQuery(DEFAULT_QUERY);
-        } else if (lastSave && lastSave !== previousState.lastSave) {
-          setQuery(current =>
-            adjustQueryAfterSave(
-              state.observationList,
-              current,
-              labels,
-              lastSave,
-            ),
-          );
+        } else if (state.lastSave !== previousState.lastSave) {
+          setQuery(current => revealLastSave(current, state, labels));
         }
       }),
     [labels, store],

@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {getFormatters} from '../../translation/formatters';
 import {createFields, createObservation} from '../support/logged-observations';
-import {enterText, pressControl, runAndFlush} from '../support/render-app';
+import {
+  enterText,
+  pressControl,
+  renderApp,
+  runAndFlush,
+} from '../support/render-app';
 import {listTexts, openLogbook} from './logbook-driver';
 
 const observations = [
@@ -54,6 +59,19 @@ test('filters, searches, sorts, groups and totals the records', async () => {
   await pressControl('Statistics');
   expect(screen.getByLabelText('November, 2')).toBeVisible();
   expect(screen.getByLabelText('Green turtle, 2')).toBeVisible();
+});
+
+test('lists a back-dated record first when it was saved before the list mounted', async () => {
+  const {stores} = await renderApp({
+    observations: [...observations, createFields('live', '2026-11-21')],
+  });
+  await runAndFlush(() =>
+    stores.observations
+      .getState()
+      .saveObservation(createObservation('live', '2020-09-19')),
+  );
+  await pressControl('Logbook', 'tab');
+  expect(listTexts('observation-row')[0]).toMatch('19 Sep 2020');
 });
 
 test('clears the filters that would hide a saved record', async () => {
