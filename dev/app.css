@@ -5,8 +5,6 @@ body,
   margin: 0;
   overflow: hidden;
   background: black;
-  /* The default value of `currentColor` in react-native-svg. */
-  color: black;
 }
 
 #root {
@@ -26,9 +24,20 @@ body,
   touch-action: pan-x pan-y;
 }
 
+/* The default value of `currentColor` in react-native-svg. */
+body,
+button {
+  color: black;
+}
+
 input,
 textarea {
   outline: none;
+}
+
+/* react-native-web ignores `selectionColor`, and the browser's own is blue at night. */
+::selection {
+  background: color-mix(in srgb, currentColor 30%, transparent);
 }
 
 .date-time-picker {

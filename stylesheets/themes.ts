@@ -2,6 +2,7 @@ const lightColors = {
   brand: '#0074A8',
   onBrand: '#FFFFFF',
   onBrandMuted: '#E3F4FC',
+  onBrandAlert: '#FFF2B8',
   brandSelected: '#005880',
   background: '#FFFFFF',
   surface: '#EBF5F9',
@@ -39,6 +40,7 @@ const darkColors: Theme['colors'] = {
   brand: '#006594',
   onBrand: '#FFFFFF',
   onBrandMuted: '#D2ECF8',
+  onBrandAlert: '#FFE8A0',
   brandSelected: '#00486B',
   background: '#080C0F',
   surface: '#15222A',
@@ -66,6 +68,7 @@ const nightColors: Theme['colors'] = {
   brand: '#1A0000',
   onBrand: '#FF0000',
   onBrandMuted: '#F20000',
+  onBrandAlert: '#FF0000',
   brandSelected: '#000000',
   background: '#000000',
   surface: '#140000',
@@ -96,7 +99,8 @@ export const THEMES: Record<ThemeName, Theme> = {
 
 /** Remaps the page colors, so that generic components render on the brand color. */
 export function createBrandTheme(theme: Theme = THEMES.light): Theme {
-  const {brand, brandSelected, onBrand, onBrandMuted} = theme.colors;
+  const {brand, brandSelected, onBrand, onBrandAlert, onBrandMuted} =
+    theme.colors;
   return {
     ...theme,
     colors: {
@@ -110,8 +114,8 @@ export function createBrandTheme(theme: Theme = THEMES.light): Theme {
       outline: onBrandMuted,
       divider: brandSelected,
       success: onBrand,
-      warning: onBrand,
-      error: onBrand,
+      warning: onBrandAlert,
+      error: onBrandAlert,
       inputBackground: brandSelected,
     },
   };

@@ -12,6 +12,7 @@ import {Button} from '../generic/Button';
 import {IconButton} from '../generic/IconButton';
 import {Notice} from '../generic/Notice';
 import {TextField} from '../generic/TextField';
+import {DiscardGuard} from './DiscardGuard';
 import type {AccountForm} from './use-account-form';
 
 export function EmailField({form}: {form: AccountForm<'email'>}): ReactElement {
@@ -23,6 +24,13 @@ export function EmailField({form}: {form: AccountForm<'email'>}): ReactElement {
       autoComplete="username"
       autoCapitalize="none"
       autoCorrect={false}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={() =>
+        form.passwordInputRef.current
+          ? form.passwordInputRef.current.focus()
+          : form.submit()
+      }
       {...form.bindField('email')}
     />
   );
@@ -43,6 +51,7 @@ export function PasswordField({
   const [isVisible, setIsVisible] = useState(false);
   return (
     <TextField
+      ref={form.passwordInputRef}
       label={label}
       hint={
         isNew
@@ -75,8 +84,14 @@ export function ScientistFields({
   form: AccountForm<'institution' | 'justification'>;
 }): ReactElement {
   const {t} = useTranslation();
+  const justification = form.bindField('justification');
+  const [initialText] = useState(justification.value);
   return (
     <>
+      <DiscardGuard
+        form={form}
+        isChanged={justification.value !== initialText}
+      />
       <BodyText>{t('account.scientist.intro')}</BodyText>
       <TextField
         label={t('account.scientist.institution')}
@@ -90,7 +105,7 @@ export function ScientistFields({
           min: MIN_JUSTIFICATION_LENGTH,
           max: MAX_JUSTIFICATION_LENGTH,
         })}
-        {...form.bindField('justification')}
+        {...justification}
       />
     </>
   );

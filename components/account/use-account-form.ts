@@ -1,6 +1,8 @@
 import {useFormik} from 'formik';
 import type {TFunction} from 'i18next';
+import {type RefObject, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import type {z} from 'zod';
 import {RESET_CODE_LENGTH} from '../../models/limits';
 import {useAsyncAction} from '../generic/use-async-action';
@@ -21,8 +23,12 @@ interface AccountFormOptions<FieldName extends string, Body> {
 
 export interface AccountForm<FieldName extends string> {
   bindField(name: FieldName): FieldBinding;
+  /** Lets the e-mail field pass the focus on. */
+  passwordInputRef: RefObject<TextInput | null>;
   submit(): void;
   isBusy: boolean;
+  /** As `isBusy`, but current between renders too. */
+  isRequestPendingRef: RefObject<boolean>;
   /** Why the request failed. */
   errorMessage: string | undefined;
 }
@@ -48,6 +54,8 @@ export function useAccountForm<FieldName extends string, Body>({
 }: AccountFormOptions<FieldName, Body>): AccountForm<FieldName> {
   const {t} = useTranslation();
   const {runAction, isBusy, errorMessage} = useAsyncAction();
+  const passwordInputRef = useRef<TextInput>(null);
+  const isRequestPendingRef = useRef(false);
   const formik = useFormik<Partial<Record<string, string>>>({
     initialValues,
     validate: values =>
@@ -62,7 +70,11 @@ export function useAccountForm<FieldName extends string, Body>({
           ];
         }) ?? [],
       ),
-    onSubmit: values => runAction(() => onSubmit(schema.parse(values))),
+    async onSubmit(values) {
+      isRequestPendingRef.current = true;
+      await runAction(() => onSubmit(schema.parse(values)));
+      isRequestPendingRef.current = false;
+    },
   });
   return {
     bindField: name => ({
@@ -70,12 +82,14 @@ export function useAccountForm<FieldName extends string, Body>({
       error: formik.submitCount > 0 ? formik.errors[name] : undefined,
       onChangeText: text => formik.setFieldValue(name, text),
     }),
+    passwordInputRef,
     submit: () => {
       if (!formik.isSubmitting) {
         formik.submitForm();
       }
     },
     isBusy,
+    isRequestPendingRef,
     errorMessage,
   };
 }

@@ -12,18 +12,13 @@ import {
   RowTitle,
 } from '../../stylesheets/typography';
 import {useFormatters} from '../generic/use-formatters';
+import {WrappingColumn} from '../generic/WrappingColumn';
 import {useNestNameFormatter} from '../nests/use-nest-name-formatter';
 import {SyncStateLabel} from '../observations/SyncStateLabel';
 import {useObservationText} from '../observations/use-observation-text';
 
 /** With less room than this at the user's font scale, the date panel wraps below. */
 const MIN_TITLE_WIDTH = 140;
-
-const TitleColumn = styled(Column)<{$minWidth: number}>`
-  flex-grow: 1;
-  flex-shrink: 1;
-  flex-basis: ${({$minWidth}) => $minWidth}px;
-`;
 
 const DatePanel = styled(Panel)<{$maxWidth: number}>`
   max-width: ${({$maxWidth}) => $maxWidth}px;
@@ -43,7 +38,7 @@ export function DetailHeading({
   const {speciesCode, observedAt} = observation;
   return (
     <Row $gap={8} $align="flex-start" $wrap>
-      <TitleColumn $gap={4} $minWidth={MIN_TITLE_WIDTH * fontScale}>
+      <WrappingColumn $gap={4} minWidth={MIN_TITLE_WIDTH}>
         <Column>
           <PageTitle>
             {observation.type === 'nest' && observation.details.markerCode
@@ -58,7 +53,7 @@ export function DetailHeading({
           )}
         </Column>
         <SyncStateLabel syncState={observation.syncState} />
-      </TitleColumn>
+      </WrappingColumn>
       <DatePanel accessible $maxWidth={MIN_TITLE_WIDTH * fontScale}>
         <CaptionText $align="center">{formatWeekday(observedAt)}</CaptionText>
         <RowTitle $align="center" $color="primary">

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {
@@ -7,6 +6,7 @@ import type {
   SyncFailure,
 } from '../../models/local-observation';
 import {CaptionText} from '../../stylesheets/typography';
+import {SignInNotice} from '../account/SignInNotice';
 import {useObservations, useSyncStatus} from '../app-context';
 import type {ButtonProps} from '../generic/Button';
 import {ConfirmationDialog} from '../generic/ConfirmationDialog';
@@ -112,20 +112,8 @@ export function SyncNotice({
   observation: LocalObservation;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   if (observation.syncState === 'draft') {
-    return (
-      <Notice
-        icon={CloudUpload}
-        message={t('detail.sync.draft')}
-        actions={[
-          {
-            label: t('account.signIn'),
-            onPress: () => navigation.navigate('SignIn'),
-          },
-        ]}
-      />
-    );
+    return <SignInNotice message={t('detail.sync.draft')} />;
   }
   return (
     observation.syncFailure && (

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {ThemeProvider} from 'styled-components/native';
-import {Row} from '../../stylesheets/layout';
+import {FlexColumn, Row} from '../../stylesheets/layout';
 import {BORDER_RADIUS, PAGE_PADDING} from '../../stylesheets/metrics';
 import {createFixedBarTheme} from '../../stylesheets/themes';
 import {RowTitle} from '../../stylesheets/typography';
@@ -54,9 +54,18 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
       toast && clock.startTimer(() => setToast(undefined), TOAST_DURATION_MS),
     [clock, toast],
   );
+
+  /** Any touch uncovers the controls under the toast, and still reaches its target. */
+  function dismissToast(): false {
+    setToast(undefined);
+    return false;
+  }
+
   return (
     <ToastContext value={showToast}>
-      {children}
+      <FlexColumn onStartShouldSetResponderCapture={dismissToast}>
+        {children}
+      </FlexColumn>
       {toast && (
         <ThemeProvider theme={createFixedBarTheme}>
           <Container role="status" $gap={10} $bottom={bottom + BOTTOM_OFFSET}>

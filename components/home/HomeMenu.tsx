@@ -15,9 +15,7 @@ export function HomeMenu(): ReactElement {
   const {formatNumber} = useFormatters();
   const count = useObservations(state => state.observationList.length);
   const pendingCount = useObservations(state => state.pendingCount);
-  const hasOnlyHiddenRecords = useObservations(
-    state => count === 0 && state.hiddenCount > 0,
-  );
+  const isSessionExpired = useSession(state => state.expiredEmail !== null);
   const isGuest = useSession(state => state.account === null);
   return (
     <View>
@@ -32,7 +30,7 @@ export function HomeMenu(): ReactElement {
         icon={NotebookText}
         title={t('common.myObservations')}
         subtitle={
-          isGuest && hasOnlyHiddenRecords
+          isSessionExpired && count === 0
             ? undefined
             : t('home.observationCount', {
                 count,

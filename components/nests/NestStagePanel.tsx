@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg, {Rect} from 'react-native-svg';
-import {useTheme} from 'styled-components/native';
+import styled, {useTheme} from 'styled-components/native';
 import {type CalendarDate, countDaysBetween} from '../../models/calendar-date';
 import type {NestProgress} from '../../models/nest-stage';
-import {FlexColumn, Panel, Row} from '../../stylesheets/layout';
+import {Panel, Row} from '../../stylesheets/layout';
 import {
   BodyText,
   CaptionText,
@@ -21,6 +21,10 @@ interface NestStagePanelProps {
   laidOn: CalendarDate | null;
   today: CalendarDate;
 }
+
+const Stage = styled(Row)`
+  max-width: 100%;
+`;
 
 /** The days from laying to excavation, with the hatch window as a band and the elapsed days filled. */
 function IncubationBar({
@@ -81,11 +85,11 @@ export function NestStagePanel({
     (stage === 'incubating' || stage === 'due' || stage === 'overdue');
   return (
     <Panel $gap={6}>
-      <Row $gap={8}>
-        <Icon icon={icon} color={color} />
-        <FlexColumn>
+      <Row $gap={8} $justify="space-between" $wrap>
+        <Stage $gap={8}>
+          <Icon icon={icon} color={color} />
           <SectionTitle $color={color}>{label}</SectionTitle>
-        </FlexColumn>
+        </Stage>
         {hasDayCount && (
           <RowTitle>
             {t('nests.day', {dayNumber: countDaysBetween(laidOn, today)})}

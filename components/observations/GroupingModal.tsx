@@ -8,10 +8,10 @@ import {
   listGroups,
   type ObservationGroup,
 } from '../../models/observation-groups';
-import {Row} from '../../stylesheets/layout';
 import {CaptionText} from '../../stylesheets/typography';
 import {useObservations} from '../app-context';
 import {Chip} from '../generic/Chip';
+import {ChipGrid} from '../generic/grids';
 import {ListRow} from '../generic/ListRow';
 import {ModalScreen} from '../generic/ModalScreen';
 import {ICON_BY_TYPE} from '../generic/type-icons';
@@ -59,7 +59,7 @@ export function GroupingModal({
   const title = t('observations.grouping.title');
   return (
     <ModalScreen title={title} onClose={onClose}>
-      <Row role="radiogroup" aria-label={title} $gap={8} $wrap>
+      <ChipGrid role="radiogroup" aria-label={title}>
         {GROUP_DIMENSIONS.map(option => (
           <Chip
             key={option}
@@ -68,7 +68,7 @@ export function GroupingModal({
             onPress={() => setDimension(option)}
           />
         ))}
-      </Row>
+      </ChipGrid>
       <View>
         <ListRow
           title={t('observations.grouping.all')}

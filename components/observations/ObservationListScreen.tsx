@@ -10,15 +10,18 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, type ListRenderItem} from 'react-native';
+import styled from 'styled-components/native';
 import type {LoggedObservation} from '../../models/local-observation';
 import {EMPTY_FILTERS} from '../../models/observation-query';
-import {useObservations, useStores} from '../app-context';
+import {PAGE_PADDING} from '../../stylesheets/metrics';
+import {SignInNotice} from '../account/SignInNotice';
+import {useObservations, useSession, useStores} from '../app-context';
 import {EmptyState} from '../generic/EmptyState';
 import {IconButton} from '../generic/IconButton';
+import {LoadingIndicator} from '../generic/LoadingIndicator';
 import {Screen} from '../generic/Screen';
 import {ListHeader} from './ListHeader';
 import {ListTotals} from './ListTotals';
-import {LoadingIndicator} from './LoadingIndicator';
 import {NoObservations} from './NoObservations';
 import {ObservationRow} from './ObservationRow';
 import {SortDialog} from './SortDialog';
@@ -26,6 +29,10 @@ import {useObservationQuery} from './use-observation-query';
 
 /** The mounted area, in screen heights. */
 const WINDOW_SIZE = 5;
+
+const NoticeContainer = styled.View`
+  padding: ${PAGE_PADDING}px ${PAGE_PADDING}px 0px;
+`;
 
 /** The id of the latest record that the user created, ignoring later edits. */
 function useLastCreatedId(): string | null {
@@ -48,6 +55,7 @@ export function ObservationListScreen(): ReactElement {
   const navigation = useNavigation();
   const isLoading = useObservations(state => state.isLoading);
   const isEmpty = useObservations(state => state.observationList.length === 0);
+  const isGuest = useSession(state => state.account === null);
   const lastCreatedId = useLastCreatedId();
   const {query, updateQuery, matches} = useObservationQuery();
   const [isSortOpen, setIsSortOpen] = useState(false);
@@ -76,10 +84,17 @@ export function ObservationListScreen(): ReactElement {
 
   function renderFooter(): ReactElement {
     if (isLoading) {
-      return <LoadingIndicator />;
+      return <LoadingIndicator label={t('observations.loading')} />;
     }
     return matches.length > 0 ? (
-      <ListTotals observations={matches} />
+      <>
+        {isGuest && (
+          <NoticeContainer>
+            <SignInNotice message={t('sync.guest.message')} />
+          </NoticeContainer>
+        )}
+        <ListTotals observations={matches} />
+      </>
     ) : (
       <EmptyState
         icon={SearchX}

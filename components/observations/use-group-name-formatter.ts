@@ -12,7 +12,9 @@ export function useGroupNameFormatter(): (group: ObservationGroup) => string {
       case 'year':
         return key;
       case 'month':
-        return formatMonthAndYear(key);
+        return formatMonthAndYear(key).replace(/[^’]/, initial =>
+          initial.toUpperCase(),
+        );
       case 'species':
         return getSpeciesName(key);
       case 'type':

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {createFields} from '../support/logged-observations';
 import {pressControl, renderApp, runAndFlush} from '../support/render-app';
 import {CURRENT_TIME, listTexts} from './logbook-driver';
@@ -69,4 +70,24 @@ test('a guest can log a linked emergence, but no excavation', async () => {
     type: 'emergence',
     nestId: nest.id,
   });
+});
+
+test('the offer to link a nearby nest leaves its room to the keyboard', async () => {
+  await renderApp({
+    time: '2025-11-10T06:00:00-10:00',
+    observations: [createFields('nest', '2025-11-01')],
+  });
+  await pressControl(/^Nest of/);
+  await pressControl('Log a predator');
+  await pressControl('Remove the link to this nest');
+
+  for (const [eventName, expectedCount] of [
+    ['keyboardDidShow', 0],
+    ['keyboardDidHide', 1],
+  ] as const) {
+    await runAndFlush(() =>
+      DeviceEventEmitter.emit(eventName, {endCoordinates: {height: 260}}),
+    );
+    expect(screen.queryAllByText(/Same nest/)).toHaveLength(expectedCount);
+  }
 });

@@ -31,6 +31,7 @@ export const account = {
     justificationHint: 'From {{min}} to {{max}} characters.',
     send: 'Send request',
     sent: 'Request sent. You will get the answer by e-mail.',
+    unsent: 'Your request has not been sent.',
     accountCreated:
       'Your account is ready, but your request has not been sent yet.',
   },

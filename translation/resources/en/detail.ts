@@ -38,9 +38,9 @@ export const detail = {
     title: 'Approximate location',
     accuracy: 'Accuracy',
     privacy:
-      'Only this phone shows the pin. The project receives the position encrypted.',
+      'Only this phone shows the pin. The project receives the location encrypted.',
     noPin:
-      'There is no pin because the position was set on another phone. It is stored encrypted, and only the project’s key can read it.',
+      'There is no pin because the location was set on another phone. It is stored encrypted, and only the project’s key can read it.',
   },
   excavation: {
     clutch: 'Clutch',

@@ -190,7 +190,7 @@ export const form = {
     unconfirmed_date: 'Answer the question about the photo’s date first.',
     after_observation: 'This cannot be after the date of the observation.',
     coordinates_in_text:
-      'This text contains a location. Text is not encrypted, so it could lead poachers there.',
+      'This text contains coordinates. Text is not encrypted, so it could lead poachers there.',
   },
   coordinateErrors: {
     unrecognized:

@@ -7,7 +7,7 @@ export const home = {
   observationCount_other: '{{formattedCount}} observations in your logbook',
   speciesSubtitle: 'Learn to tell the seven sea turtles apart',
   guestPrompt:
-    'You can log now. Sign in to send your observations to the conservation project.',
+    'You can start without an account. Sign in to send your observations to the conservation project.',
   expiredPrompt:
     'You have been signed out. Sign in as {{email}} to see and send your observations: none is lost.',
   unreadable_one:

@@ -47,6 +47,10 @@ export const observations = {
     message:
       'Turtles, tracks and nests that you log appear here, even without signal.',
   },
+  hidden: {
+    title: 'Your observations are hidden',
+    message: 'They are safe on this phone. Sign in to see them again.',
+  },
   noMatch: {
     title: 'No observation matches',
     message:

@@ -34,6 +34,7 @@ export const account: typeof english = {
     justificationHint: 'De {{min}} a {{max}} caracteres.',
     send: 'Enviar solicitud',
     sent: 'Solicitud enviada. Recibirás la respuesta por correo.',
+    unsent: 'Tu solicitud no se ha enviado.',
     accountCreated:
       'Tu cuenta está lista, pero tu solicitud aún no se ha enviado.',
   },

@@ -41,14 +41,14 @@ export const detail: typeof english = {
     title: 'Ubicación aproximada',
     accuracy: 'Precisión',
     privacy:
-      'Solo este teléfono muestra el punto. El proyecto recibe la posición cifrada.',
+      'Solo este teléfono muestra el marcador. El proyecto recibe la ubicación cifrada.',
     noPin:
-      'No hay punto en el mapa porque la posición se registró en otro teléfono. Se guarda cifrada y solo la clave del proyecto puede leerla.',
+      'No hay marcador porque la ubicación se registró en otro teléfono. Se guarda cifrada y solo la clave del proyecto puede leerla.',
   },
   excavation: {
     clutch: 'Nidada',
     conflict:
-      'Hay más crías en el nido ({{hatchlingCount}}) que cascarones eclosionados ({{shellCount}}), así que no se puede calcular el éxito de emergencia. Revisa los conteos.',
+      'Hay más crías en el nido ({{hatchlingCount}}) que cascarones eclosionados ({{shellCount}}), así que no se puede calcular el éxito de emergencia. Revisa los recuentos.',
   },
   drawing: {
     emerged: 'Salieron del nido',

@@ -200,7 +200,7 @@ export const form: typeof english = {
       'Responde primero a la pregunta sobre la fecha de la foto.',
     after_observation: 'Esta fecha no puede ser posterior a la observación.',
     coordinates_in_text:
-      'Este texto contiene una ubicación. El texto no se cifra y podría guiar a los saqueadores hasta allí.',
+      'Este texto contiene coordenadas. El texto no se cifra y podría guiar a los saqueadores hasta allí.',
   },
   coordinateErrors: {
     unrecognized: 'Esto no son coordenadas. Ejemplo: 10,5432 N 83,5021 O',

@@ -9,7 +9,7 @@ export const home: typeof english = {
   observationCount_other: '{{formattedCount}} observaciones en tu cuaderno',
   speciesSubtitle: 'Aprende a distinguir las siete tortugas marinas',
   guestPrompt:
-    'Ya puedes empezar. Inicia sesión para enviar tus observaciones al proyecto de conservación.',
+    'Puedes empezar sin cuenta. Inicia sesión para enviar tus observaciones al proyecto de conservación.',
   expiredPrompt:
     'Se cerró tu sesión. Inicia sesión como {{email}} para ver y enviar tus observaciones: no se ha perdido ninguna.',
   unreadable_one:

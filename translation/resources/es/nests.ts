@@ -5,7 +5,7 @@ export const nests: typeof english = {
   nameWithDate: 'Nido del {{date}}',
   attentionTitle: 'Nidos por vigilar',
   stages: {
-    incubating: 'Incubando',
+    incubating: 'En incubación',
     due: 'Por eclosionar',
     overdue: 'Con retraso',
     emerged: 'Eclosionado',
@@ -18,11 +18,11 @@ export const nests: typeof english = {
     openWindow:
       'Fecha de puesta desconocida: puede eclosionar hasta el {{endDate}}',
     closedWindow: 'Debía eclosionar a más tardar el {{endDate}}',
-    emerged: 'Primer nacimiento el {{date}}',
+    emerged: 'Primeras crías el {{date}}',
   },
   advice: {
     wait: 'No excavar antes del {{date}}.',
-    scientistOnly: 'Deja la excavación a un científico validado.',
+    scientistOnly: 'Deja la excavación al personal científico validado.',
     lost: 'Se llevaron los huevos, así que no se espera eclosión.',
   },
   day: 'Día {{dayNumber}}',

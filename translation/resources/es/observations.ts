@@ -42,12 +42,17 @@ export const observations: typeof english = {
       species: 'Especie',
       type: 'Tipo',
     },
-    all: 'Todas las observaciones',
+    all: 'Todo',
   },
   empty: {
     title: 'Aún no hay observaciones',
     message:
       'Las tortugas, los rastros y los nidos que registres aparecen aquí, incluso sin señal.',
+  },
+  hidden: {
+    title: 'Tus observaciones están ocultas',
+    message:
+      'Están a salvo en este teléfono. Inicia sesión para volver a verlas.',
   },
   noMatch: {
     title: 'Ninguna observación coincide',

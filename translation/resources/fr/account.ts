@@ -34,6 +34,7 @@ export const account: typeof english = {
     justificationHint: 'De {{min}} à {{max}} caractères.',
     send: 'Envoyer la demande',
     sent: 'Demande envoyée. Vous recevrez la réponse par e-mail.',
+    unsent: 'Votre demande n’a pas été envoyée.',
     accountCreated:
       'Votre compte est prêt, mais votre demande n’est pas encore envoyée.',
   },

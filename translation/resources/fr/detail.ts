@@ -5,7 +5,7 @@ export const detail: typeof english = {
   next: 'Observation suivante',
   position: '{{position}} sur {{total}}',
   missing: {
-    title: 'Cette observation n’est plus là',
+    title: 'Cette observation n’est plus disponible',
     message: 'Elle a été supprimée, ou appartient à un compte déconnecté.',
   },
   deletion: {
@@ -47,7 +47,7 @@ export const detail: typeof english = {
   excavation: {
     clutch: 'Ponte',
     conflict:
-      'Il y a plus de nouveau-nés dans le nid ({{hatchlingCount}}) que de coquilles écloses ({{shellCount}}) : le succès d’émergence ne peut pas être calculé. Vérifiez les comptes.',
+      'Il y a plus de nouveau-nés dans le nid ({{hatchlingCount}}) que de coquilles écloses ({{shellCount}}) : le succès d’émergence ne peut pas être calculé. Vérifiez les comptages.',
   },
   drawing: {
     emerged: 'Sortis du nid',

@@ -205,7 +205,7 @@ export const form: typeof english = {
     after_observation:
       'Cette date ne peut pas être postérieure à l’observation.',
     coordinates_in_text:
-      'Ce texte contient une position. Il n’est pas chiffré et pourrait y conduire des braconniers.',
+      'Ce texte contient des coordonnées. Il n’est pas chiffré et pourrait y conduire des braconniers.',
   },
   coordinateErrors: {
     unrecognized:

@@ -9,7 +9,7 @@ export const home: typeof english = {
   observationCount_other: '{{formattedCount}} observations dans votre carnet',
   speciesSubtitle: 'Apprenez à distinguer les sept tortues marines',
   guestPrompt:
-    'Vous pouvez déjà tout noter. Connectez-vous pour envoyer vos observations au projet de conservation.',
+    'Vous pouvez commencer sans compte. Connectez-vous pour envoyer vos observations au projet de conservation.',
   expiredPrompt:
     'Votre session est terminée. Connectez-vous avec {{email}} pour voir et envoyer vos observations : aucune n’est perdue.',
   unreadable_one:

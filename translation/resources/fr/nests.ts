@@ -29,7 +29,7 @@ export const nests: typeof english = {
   find: 'Retrouver ce nid',
   timeline: 'Chronologie',
   laid: 'Ponte',
-  logged: 'Nid signalé',
+  logged: 'Nid noté',
   followUp: {
     emergence: 'Noter une émergence',
     predator: 'Noter un prédateur',

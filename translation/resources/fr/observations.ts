@@ -12,7 +12,7 @@ export const observations: typeof english = {
   syncStates: {
     draft: 'Brouillon',
     queued: 'En attente',
-    uploading: 'Envoi',
+    uploading: 'Envoi…',
     synced: 'Envoyée',
     error: 'Erreur',
   },
@@ -42,12 +42,17 @@ export const observations: typeof english = {
       species: 'Espèce',
       type: 'Type',
     },
-    all: 'Toutes les observations',
+    all: 'Tout',
   },
   empty: {
     title: 'Pas encore d’observation',
     message:
       'Les tortues, traces et nids que vous notez apparaissent ici, même sans réseau.',
+  },
+  hidden: {
+    title: 'Vos observations sont masquées',
+    message:
+      'Elles sont en sécurité sur ce téléphone. Connectez-vous pour les retrouver.',
   },
   noMatch: {
     title: 'Aucune observation ne correspond',
