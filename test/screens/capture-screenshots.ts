@@ -5,7 +5,9 @@ import sharp from 'sharp';
 import {z} from 'zod';
 import {LANGUAGES} from '../../models/language';
 import {startBrowserHarness} from '../support/browser-harness';
+import {findAxeViolations} from './axe-audit';
 import {TOURS} from './catalog';
+import {findDefects} from './screen-audit';
 import type {ScreenDriver} from './screen-driver';
 import {type DisplaySettings, runTour} from './tour';
 import {inspectWholePage, waitForLayout} from './whole-page';
@@ -27,6 +29,7 @@ const optionsSchema = z.object({
     .default([...WIDTHS]),
   'font-scale': z.coerce.number().positive().default(1),
   screen: z.string().default(''),
+  axe: z.boolean().default(false),
   readme: z.boolean().default(false),
 });
 
@@ -75,12 +78,21 @@ async function captureCatalog(options: z.infer<typeof optionsSchema>) {
         await visitScreens(
           {language, theme, width, fontScale},
           new RegExp(options.screen),
-          (name, driver) =>
-            inspectWholePage(driver, () =>
+          async (name, driver) => {
+            for (const defect of await findDefects(
+              name,
+              driver,
+              options.axe ? [findAxeViolations] : [],
+            )) {
+              console.error(defect);
+              process.exitCode = 1;
+            }
+            await inspectWholePage(driver, () =>
               driver.page.screenshot({
                 path: path.join(outputDirectory, `${name}.png`),
               }),
-            ),
+            );
+          },
         );
         console.log(outputDirectory);
       }
@@ -119,6 +131,7 @@ async function main() {
       width: {type: 'string', multiple: true},
       'font-scale': {type: 'string'},
       screen: {type: 'string'},
+      axe: {type: 'boolean'},
       readme: {type: 'boolean'},
     },
   });

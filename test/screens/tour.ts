@@ -9,7 +9,6 @@ import {
 
 /** One state of a screen, dialog, modal or toast. */
 export interface CatalogScreen {
-  /** With the suffix `-toast`, the toast is gone before the next screen. */
   name: string;
   /** A text that is shown once the state is reached. */
   expectedKey: TextKey;
@@ -40,8 +39,6 @@ export const HEIGHT_BY_WIDTH = {320: 568, 390: 844};
 /** In the past, so that the server accepts every record. */
 const DEVICE_TIME = '2025-12-10T09:00:00-10:00';
 
-const TOAST_TIMEOUT_MS = 4000;
-
 /** Calls `visitScreen` on each of the tour's screens. */
 export async function runTour(
   harness: BrowserHarness,
@@ -70,9 +67,6 @@ export async function runTour(
       throw new Error(`Screen "${name}" was not reached: ${error}`);
     }
     await visitScreen(name, driver);
-    if (name.endsWith('-toast')) {
-      await app.page.clock.fastForward(TOAST_TIMEOUT_MS);
-    }
   }
   await harness.closeApps();
 }

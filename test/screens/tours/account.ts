@@ -1,5 +1,25 @@
 import {TEST_PASSWORD} from '../../../dev/seed/test-logins';
+import type {ScreenDriver} from '../screen-driver';
 import type {Tour} from '../tour';
+
+function storeUnreadableRecord({page}: ScreenDriver) {
+  return page.evaluate(
+    () =>
+      new Promise<void>(resolve => {
+        const request = indexedDB.open('honulog-server-key-values');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction(
+            'key-values',
+            'readwrite',
+          );
+          transaction
+            .objectStore('key-values')
+            .put('{', `observation:000000001:${crypto.randomUUID()}`);
+          transaction.oncomplete = () => resolve();
+        };
+      }),
+  );
+}
 
 export const accountTour: Tour = {
   name: 'account',
@@ -166,6 +186,15 @@ export const accountTour: Tour = {
       async navigate(driver) {
         await driver.setControls({storageMode: 'unreadable'});
         await driver.reloadApp();
+      },
+    },
+    {
+      name: 'home-unreadable',
+      expectedKey: 'home.unreadable_one',
+      async navigate(driver) {
+        await storeUnreadableRecord(driver);
+        await driver.setControls({storageMode: 'available'});
+        await driver.pressButtons('common.retry');
       },
     },
   ],

@@ -201,5 +201,16 @@ export const seasonTour: Tour = {
       expectedKey: 'detail.deletion.done',
       navigate: driver => driver.pressButtons('common.delete'),
     },
+    {
+      name: 'form-forbidden',
+      expectedKey: 'form.unavailable.forbidden',
+      async navigate(driver) {
+        driver.harness.server.setRole(driver.account.email, 'citizen');
+        await driver.pressButtons('sync.action', 'common.done');
+        await driver.selectOption('fields.types.excavation');
+        await driver.pressRecord('16:40');
+        await driver.pressButtons('common.edit');
+      },
+    },
   ],
 };

@@ -16,17 +16,12 @@ export const syncTour: Tour = {
     shouldSync: false,
     controls: {networkMode: 'offline'},
     observations: [
-      createFields(
-        'track',
-        '2025-12-09',
-        {outcome: 'nested', widthCm: 96},
-        {id: undefined},
-      ),
+      createFields('track', '2025-12-09', {outcome: 'nested', widthCm: 96}),
       createFields(
         'nest',
         '2025-12-08',
         {markerCode: 'TEM-07'},
-        {id: undefined, photoScenes: ['nest']},
+        {photoScenes: ['nest']},
       ),
     ],
   },
@@ -128,16 +123,31 @@ export const syncTour: Tour = {
       navigate: driver => driver.pressButtons('settings.signOut.action'),
     },
     {
-      name: 'home-expired',
-      expectedKey: 'home.expiredPrompt',
+      name: 'find-nest-missing',
+      expectedKey: 'map.findNest.missingTitle',
       async navigate(driver) {
+        await driver.pressButtons('common.cancel');
+        await driver.openTab('Home');
+        await driver.pressRecord('TEM-07');
+        await driver.pressButtons('nests.find');
         await driver.refuseRequests('GET /me', 'unauthenticated');
-        await driver.reloadApp();
+        await driver.goOffline();
+        await driver.goOnline();
       },
     },
     {
+      name: 'detail-missing',
+      expectedKey: 'detail.missing.title',
+      navigate: driver => driver.pressButtons('common.back'),
+    },
+    {
+      name: 'home-expired',
+      expectedKey: 'home.expiredPrompt',
+      navigate: driver => driver.pressButtons('common.close'),
+    },
+    {
       name: 'logbook-expired',
-      expectedKey: 'observations.empty.title',
+      expectedKey: 'observations.hidden.title',
       navigate: driver => driver.openTab('Observations'),
     },
     {

@@ -1,0 +1,3 @@
+import {defineCatalogTests} from '../screens/catalog-tests';
+
+defineCatalogTests('fr');
