@@ -13,7 +13,7 @@ interface EmptyStateProps {
 }
 
 const Container = styled(Column)`
-  padding: 32px 12px;
+  padding: 32px 16px;
 `;
 
 const IconCircle = styled.View`

@@ -54,7 +54,11 @@ export function Notice({
         <Icon icon={icon ?? style.icon} color={style.color} />
         <FlexColumn $gap={2}>
           {title ? <RowTitle $color={style.color}>{title}</RowTitle> : null}
-          {message ? <BodyText>{message}</BodyText> : null}
+          {message ? (
+            <BodyText $color={isError && !title ? 'error' : 'text'}>
+              {message}
+            </BodyText>
+          ) : null}
           {children}
         </FlexColumn>
       </Row>

@@ -7,6 +7,7 @@ import {
   getButton,
   getVisibleText,
   openForm,
+  openTab,
   pressButtons,
   selectOption,
   syncNow,
@@ -50,10 +51,10 @@ test('a nest is followed offline from its track to its excavation, then synced a
 
   async function saveForm() {
     await pressButtons(page, 'Save');
-    await getVisibleText(
-      page,
-      'It will be sent once you have signal',
-    ).waitFor();
+    const toast = getVisibleText(page, 'It will be sent once you have signal');
+    await toast.waitFor();
+    await openTab(page, 'Home');
+    expect(await toast.count()).toBe(0);
   }
 
   /** Launches the app on `date`, and opens the nest from its row on Home. */

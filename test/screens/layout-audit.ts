@@ -95,6 +95,8 @@ function auditLayer(layer: Element, minTouchSize: number) {
 }
 
 /** Lists clipped or overflowing text, horizontal overflow and small touch targets. */
-export function findLayoutDefects({topLayer}: ScreenDriver) {
+export async function findLayoutDefects({page, topLayer}: ScreenDriver) {
+  // tsx wraps each nested function in a call to this helper.
+  await page.evaluate('window.__name ??= value => value');
   return topLayer.evaluate(auditLayer, MIN_TOUCH_SIZE);
 }

@@ -107,15 +107,21 @@ export const syncTour: Tour = {
       navigate: driver => driver.pressRow('settings.scientistRequest.ask'),
     },
     {
-      name: 'scientist-request-toast',
-      expectedKey: 'account.scientist.sent',
+      name: 'discard-request-dialog',
+      expectedKey: 'account.scientist.unsent',
       async navigate(driver) {
         await driver.fillFields({
           'account.scientist.institution': 'Moorea Turtle Monitoring Group',
           'account.scientist.justification': 'Three seasons of night patrols.',
         });
-        await driver.pressButtons('account.scientist.send');
+        await driver.pressButtons('common.back');
       },
+    },
+    {
+      name: 'scientist-request-toast',
+      expectedKey: 'account.scientist.sent',
+      navigate: driver =>
+        driver.pressButtons('common.cancel', 'account.scientist.send'),
     },
     {
       name: 'sign-out-dialog',

@@ -51,7 +51,7 @@ export const detail: typeof english = {
       'Hay más crías en el nido ({{hatchlingCount}}) que cascarones eclosionados ({{shellCount}}), así que no se puede calcular el éxito de emergencia. Revisa los recuentos.',
   },
   drawing: {
-    emerged: 'Salieron del nido',
+    emerged: 'Emergieron',
     hatched: 'Eclosionados',
     unhatched: 'Sin eclosionar',
     remaining: 'Aún en el nido',

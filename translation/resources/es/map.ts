@@ -33,7 +33,7 @@ export const map: typeof english = {
   },
   gpsErrors: {
     permission_denied:
-      'Honulog no tiene acceso a tu ubicación. Permite el acceso preciso en los ajustes del teléfono.',
+      'Honulog no tiene acceso a tu ubicación. Permítelo, con ubicación precisa, en los ajustes del teléfono.',
     unavailable:
       'Tu ubicación no está disponible. Comprueba que la ubicación precisa esté activada.',
     timeout: 'No hay señal GPS. Aléjate de árboles y edificios.',
