@@ -2,8 +2,7 @@ import type {ReactElement} from 'react';
 import {InputBox, type InputBoxProps} from './InputBox';
 import {LabeledField, type LabeledFieldProps} from './LabeledField';
 
-export type TextFieldProps = LabeledFieldProps &
-  Omit<InputBoxProps, 'isInvalid'>;
+type TextFieldProps = LabeledFieldProps & Omit<InputBoxProps, 'isInvalid'>;
 
 export function TextField({
   label,

@@ -1,7 +1,7 @@
 import type {Credentials} from '../../models/account';
 import type {Role} from '../../models/roles';
 
-export interface TestLogin extends Credentials {
+interface TestLogin extends Credentials {
   role: Role;
   label: string;
   hasSeason: boolean;
