@@ -1,4 +1,5 @@
 import {hash, verify} from '@node-rs/argon2';
+import pLimit from 'p-limit';
 
 export interface PasswordHasher {
   hashPassword(password: string): Promise<string>;
@@ -8,8 +9,13 @@ export interface PasswordHasher {
 /** The library's default algorithm is argon2id. `memoryCost` is in KiB. */
 const ARGON2_OPTIONS = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
 
+/** Half of the thread pool, so that file operations never queue behind logins. */
+const limitConcurrency = pLimit(2);
+
 /** Hashes on the thread pool, so a login does not block the event loop. */
 export const argon2PasswordHasher: PasswordHasher = {
-  hashPassword: password => hash(password, ARGON2_OPTIONS),
-  verifyPassword: (passwordHash, password) => verify(passwordHash, password),
+  hashPassword: password =>
+    limitConcurrency(() => hash(password, ARGON2_OPTIONS)),
+  verifyPassword: (passwordHash, password) =>
+    limitConcurrency(() => verify(passwordHash, password)),
 };
