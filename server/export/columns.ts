@@ -53,9 +53,9 @@ const COLUMN_GETTERS: Record<
   locEncrypted: ({locEncrypted}) => locEncrypted,
   updatedAt: ({updatedAt}) => updatedAt,
   nestId: ({nestId}) => nestId,
-  photos: ({id, photos}) =>
-    photos
-      .map(({sortIndex}) => formatPhotoFileName(id, sortIndex))
+  photos: ({id, photoIndexes}) =>
+    photoIndexes
+      .map(sortIndex => formatPhotoFileName(id, sortIndex))
       .sort()
       .join(LIST_SEPARATOR),
   notes: ({notes}) => notes,

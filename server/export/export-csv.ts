@@ -12,6 +12,7 @@ import {
   selectReferencedKeys,
 } from '../operations/copy-photos';
 import {readSnapshot} from '../operations/read-snapshot';
+import {listPhotoFiles} from '../repositories/photo-repository';
 import {buildCsvRow, COLUMN_NAMES, formatPhotoFileName} from './columns';
 import {formatCsvHeader, formatCsvRows} from './csv-format';
 import {
@@ -61,8 +62,8 @@ async function listPhotoCopies(
     sortColumn: 'row_id',
     progressLabel: 'Listing photos',
   })) {
-    for (const {id, photos} of observations) {
-      for (const {sortIndex, ...file} of photos) {
+    for (const {id} of observations) {
+      for (const {sortIndex, ...file} of listPhotoFiles(database, id)) {
         const fileName = formatPhotoFileName(id, sortIndex);
         copies.push({
           ...file,

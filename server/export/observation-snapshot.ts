@@ -7,7 +7,7 @@ import type {ObservationPayload} from '../../models/observation-api';
 import type {SpeciesCode} from '../../models/species-codes';
 import {getStatement} from '../database/statements';
 import {Progress} from '../operations/progress';
-import type {PhotoFile} from '../repositories/photo-repository';
+import {listDeletedOwnerIds} from '../repositories/owner-repository';
 
 interface ObservationFilter {
   /** Inclusive, in each observation's own UTC offset. */
@@ -28,8 +28,8 @@ export type ExportedObservation = ObservationContent &
     ObservationPayload,
     'id' | 'locEncrypted' | 'regionCode' | 'updatedAt'
   > & {
-    /** Only the photos whose file is uploaded. */
-    photos: (PhotoFile & {sortIndex: number})[];
+    /** The `sortIndex` of each photo whose file is uploaded. */
+    photoIndexes: number[];
   };
 
 type SortColumn = 'row_id' | 'id';
@@ -37,21 +37,19 @@ type ObservationRow = [
   sortKey: number | string,
   id: string,
   contentJson: string,
-  photosJson: string,
+  photoIndexesJson: string,
 ];
 
 const BATCH_SIZE = 100;
 
-/** The records of a deleted account are excluded even before they are purged. */
 function buildBatchSql(sortColumn: SortColumn): string {
   return `
     SELECT ${sortColumn}, id, json,
-      (SELECT json_group_array(json_object(
-          'sortIndex', sort_index, 'remoteKey', remote_key, 'byteCount', byte_count))
+      (SELECT json_group_array(sort_index)
         FROM photos WHERE observation_row_id = row_id AND remote_key IS NOT NULL)
     FROM observations JOIN observation_documents USING (document_id)
     WHERE ${sortColumn} > ?
-      AND NOT (SELECT deleted FROM owners WHERE owner_id = observations.owner_id)
+      AND owner_id NOT IN (SELECT unhex(value) FROM json_each(?))
     ORDER BY ${sortColumn} LIMIT ${BATCH_SIZE}`;
 }
 
@@ -59,11 +57,11 @@ function parseRow([
   ,
   id,
   contentJson,
-  photosJson,
+  photoIndexesJson,
 ]: ObservationRow): ExportedObservation {
   const observation: ExportedObservation = JSON.parse(contentJson);
   observation.id = id;
-  observation.photos = JSON.parse(photosJson);
+  observation.photoIndexes = JSON.parse(photoIndexesJson);
   return observation;
 }
 
@@ -108,12 +106,16 @@ export async function* readObservationBatches(
     database,
     buildBatchSql(sortColumn),
   ).raw();
+  // The records of a deleted account are excluded even before they are purged.
+  const deletedOwnerIdsJson = JSON.stringify(
+    listDeletedOwnerIds(database).map(ownerId => ownerId.toString('hex')),
+  );
   const progress = new Progress(progressLabel, countObservations(database));
   try {
     // -1 precedes every row_id, and as text it precedes every UUID.
     let cursor: number | string | undefined = -1;
     while (cursor !== undefined) {
-      const rows = statement.all(cursor);
+      const rows = statement.all(cursor, deletedOwnerIdsJson);
       cursor = rows.at(-1)?.[0];
       yield rows.map(parseRow).filter(item => matchesFilter(item, filter));
       progress.advance(rows.length);

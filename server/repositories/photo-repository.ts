@@ -54,6 +54,19 @@ export function attachPhotoFile(
   ).run(file.remoteKey, file.byteCount, observationRowId, photoId);
 }
 
+/** Lists an observation's uploaded photos. */
+export function listPhotoFiles(
+  database: Database,
+  observationId: string,
+): (PhotoFile & {sortIndex: number})[] {
+  return getStatement<PhotoFile & {sortIndex: number}>(
+    database,
+    `SELECT sort_index AS sortIndex, remote_key AS remoteKey, byte_count AS byteCount
+     FROM photos JOIN observations ON row_id = observation_row_id
+     WHERE observations.id = ? AND remote_key IS NOT NULL`,
+  ).all(observationId);
+}
+
 export function findPhotoOwnerId(
   database: Database,
   remoteKey: string,
