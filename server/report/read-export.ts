@@ -45,6 +45,11 @@ const REQUIRED_COLUMN_NAMES = [
   ...OBSERVATION_TYPES.flatMap(getFields).map(field => field.name),
 ];
 
+/** In V8 a substring retains its source, which for a cell is a chunk of the file. */
+function detachCell(text: string): string {
+  return Buffer.from(text).toString();
+}
+
 /** Returns unparsable text unchanged, for the schema to refuse. */
 function parseDetailCell(field: FieldDescriptor, text: string): DetailValue {
   switch (field.kind) {
@@ -57,7 +62,7 @@ function parseDetailCell(field: FieldDescriptor, text: string): DetailValue {
     case 'decimal':
     case 'integer': {
       // `1.125` is ambiguous when typed, but an export has no group separator.
-      if (/^\d+\.\d+$/.test(text)) {
+      if (/^\d+(?:\.\d+)?$/.test(text)) {
         return Number(text);
       }
       const result = parseNumber(text, field);
@@ -75,12 +80,13 @@ function parseObservation(
   table: CsvTable,
   row: CsvRow,
   inputPath: string,
+  requiresCiphertext: boolean,
 ): ReportObservation {
   const getCell = (columnName: string): string =>
-    table.getCell(row, columnName);
+    detachCell(table.getCell(row, columnName));
   const type = findChoice(OBSERVATION_TYPES, getCell('type'));
   const filledFields = (type ? getFields(type) : []).filter(({name}) =>
-    getCell(name),
+    table.getCell(row, name),
   );
   const result = rowSchema.safeParse({
     id: getCell('id'),
@@ -107,7 +113,7 @@ function parseObservation(
   }
   return Object.assign(result.data, {
     rowNumber: row.rowNumber,
-    locEncrypted: getCell('locEncrypted'),
+    locEncrypted: requiresCiphertext ? getCell('locEncrypted') : '',
   });
 }
 
@@ -125,7 +131,12 @@ export function readExport(
       const observationsById = new Map<string, ReportObservation>();
       for await (const rows of table.rowBatches) {
         for (const row of rows) {
-          const observation = parseObservation(table, row, inputPath);
+          const observation = parseObservation(
+            table,
+            row,
+            inputPath,
+            requiresCiphertext,
+          );
           const duplicate = observationsById.get(observation.id);
           if (duplicate) {
             throw new OperatorError(
