@@ -52,7 +52,7 @@ export function InputBox({
   unit,
   ...inputProps
 }: InputBoxProps): ReactElement {
-  const {colors, isDark} = useTheme();
+  const {colors, isDark, maxFontScale} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validColor = isFocused ? 'primary' : 'outline';
   return (
@@ -62,6 +62,7 @@ export function InputBox({
       {leading}
       <Input
         aria-label={label}
+        maxFontSizeMultiplier={maxFontScale}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.inputSelection}

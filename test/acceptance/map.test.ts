@@ -71,7 +71,7 @@ test('requests tiles only after consent, and claims their accuracy only where th
   await page.mouse.click(150, 400);
   await page.getByText(/Accurate to about 1\skm/).waitFor();
   await getButton(page, 'Show the detailed map').click();
-  await page.getByText(/can see the area you look at/).waitFor();
+  await page.getByText(/which area you look at/).waitFor();
   expect(countTileRequests()).toBe(0);
 
   await getButton(page, 'Load the map').click();
