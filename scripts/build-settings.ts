@@ -25,7 +25,7 @@ function parsePublicKey(pem: string): KeyObject | null {
 
 /** Returns the key as SPKI PEM, which is the form that the app imports. */
 function readPublicKey(file: string, context: z.RefinementCtx): string {
-  function reject(reason: string): never {
+  function rejectFile(reason: string): never {
     context.addIssue(`(${file}) ${reason}`);
     return z.NEVER;
   }
@@ -33,18 +33,22 @@ function readPublicKey(file: string, context: z.RefinementCtx): string {
   try {
     pem = readFileSync(file, 'utf8');
   } catch {
-    return reject('is not a readable file');
+    return rejectFile('is not a readable file');
   }
   // createPublicKey() would accept a private key and derive its public half.
   if (pem.includes('PRIVATE KEY')) {
-    return reject('holds a private key, which must stay with the key holder');
+    return rejectFile(
+      'holds a private key, which must stay with the key holder',
+    );
   }
   const key = parsePublicKey(pem);
   if (
     key?.asymmetricKeyType !== 'rsa' ||
     key.asymmetricKeyDetails?.modulusLength !== RSA_MODULUS_BITS
   ) {
-    return reject(`must hold a ${RSA_MODULUS_BITS}-bit RSA public key in PEM`);
+    return rejectFile(
+      `must hold a ${RSA_MODULUS_BITS}-bit RSA public key in PEM`,
+    );
   }
   return key.export({type: 'spki', format: 'pem'}).toString();
 }

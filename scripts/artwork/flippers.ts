@@ -104,7 +104,7 @@ function drawScaledSkin(
   surface: Surface,
   rows: ScaleRow[],
   colors: SkinColors,
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): BodyPart {
   const blade = createBand(surface, 0, 1);
   const scaleSites = rows.flatMap(({chord, count, endSpan}) =>
@@ -114,8 +114,8 @@ function drawScaledSkin(
         FIRST_SCALE_SPAN +
         (endSpan - FIRST_SCALE_SPAN) * (0.62 * fraction + 0.38 * fraction ** 2);
       return surface(
-        span + random(-0.011, 0.011),
-        chord + random(-0.025, 0.025),
+        span + sampleRange(-0.011, 0.011),
+        chord + sampleRange(-0.025, 0.025),
       );
     }),
   );
@@ -125,7 +125,10 @@ function drawScaledSkin(
     Math.round(measureDistance(surface(0, 0), surface(1, 0)) / 80),
   ).flatMap(span =>
     divideInterval(0.06, 0.94, 6).map(chord =>
-      surface(span + random(-0.011, 0.011), chord + random(-0.05, 0.05)),
+      surface(
+        span + sampleRange(-0.011, 0.011),
+        chord + sampleRange(-0.05, 0.05),
+      ),
     ),
   );
   const cells = tessellateShape(blade, [...scaleSites, ...granuleSites]);
@@ -148,7 +151,7 @@ function drawScaledSkin(
         ...drawScales(
           addMirrorImages(scales).map(ring => [ring]),
           colors,
-          random,
+          sampleRange,
         ),
       ]),
       ...restrictLayers('thumbnail', [
@@ -183,7 +186,7 @@ function drawScaledSkin(
 function drawSmoothSkin(
   surface: Surface,
   colors: SkinColors,
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): BodyPart {
   const outline = addMirrorImages(insetShape(createBand(surface, 0, 1), 0, 4));
   const digitFolds = [0.3, 0.5, 0.7].map(chord =>
@@ -196,7 +199,7 @@ function drawSmoothSkin(
       ...restrictLayers('full', [
         strokePolylines(addMirrorImages(digitFolds), SHADOW_COLOR, 3, 0.22),
       ]),
-      ...drawMottling(outline, random),
+      ...drawMottling(outline, sampleRange),
     ],
   };
 }
@@ -210,7 +213,7 @@ interface FlipperStyle {
 export function drawFlipperPair(
   pose: FlipperPose,
   {colors, clawCount, hasScales}: FlipperStyle,
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): BodyPart {
   const {template} = pose;
   const leadingEdge = createEdge(template.leadingEdgePath, pose);
@@ -218,8 +221,8 @@ export function drawFlipperPair(
   const surface: Surface = (span, chord) =>
     interpolatePoint(leadingEdge(span), trailingEdge(span), chord);
   const {outline, layers} = hasScales
-    ? drawScaledSkin(surface, template.scaleRows, colors, random)
-    : drawSmoothSkin(surface, colors, random);
+    ? drawScaledSkin(surface, template.scaleRows, colors, sampleRange)
+    : drawSmoothSkin(surface, colors, sampleRange);
   const claws = addMirrorImages(
     template.clawSpans
       .slice(0, clawCount)

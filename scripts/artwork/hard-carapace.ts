@@ -80,24 +80,26 @@ function createScute(region: Shape): Scute {
 function createStreaks(
   {shape, growthCenter, diagonal}: Scute,
   style: Pick<StreakStyle, 'count' | 'width' | 'length'>,
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): Shape {
   const boundary = createCurve(shape.flat());
   const count = Math.round(style.count * (diagonal / 200) ** 1.3);
   const streaks = Array.from({length: count}, (_, index) => {
-    const target = boundary((index + random(0, 1)) / count);
+    const target = boundary((index + sampleRange(0, 1)) / count);
     const start = interpolatePoint(
       growthCenter,
       target,
-      random(0.05, 1.1 - style.length),
+      sampleRange(0.05, 1.1 - style.length),
     );
     const length =
-      measureDistance(growthCenter, target) * style.length * random(0.7, 1.5) +
+      measureDistance(growthCenter, target) *
+        style.length *
+        sampleRange(0.7, 1.5) +
       style.width;
     return createLens(
       start,
       projectPoint(start, measureAngle(growthCenter, target), length),
-      style.width * random(0.4, 1.3),
+      style.width * sampleRange(0.4, 1.3),
     );
   });
   return intersectShapes(insetShape(streaks, 0, style.width / 9), shape);
@@ -142,11 +144,11 @@ function drawStreaks(
   style: StreakStyle,
   scutes: Scute[],
   discScutes: Scute[],
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): Layer[] {
   const drawLayer = (targets: Scute[], streak: StreakStyle): Layer =>
     fillShape(
-      targets.flatMap(scute => createStreaks(scute, streak, random)),
+      targets.flatMap(scute => createStreaks(scute, streak, sampleRange)),
       streak.color,
       streak.opacity,
     );
@@ -172,11 +174,11 @@ function drawTexture(
   scutes: Scute[],
   discScutes: Scute[],
   outline: Shape,
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): Layer[] {
   const createGrain = (): Shape =>
     discScutes.flatMap(scute =>
-      createStreaks(scute, {count: 18, width: 3, length: 0.4}, random),
+      createStreaks(scute, {count: 18, width: 3, length: 0.4}, sampleRange),
     );
   const growthRings = discScutes.flatMap(({shape, growthCenter}) =>
     [0.88, 0.75].flatMap(factor => scaleShape(shape, growthCenter, factor)),
@@ -189,13 +191,13 @@ function drawTexture(
       outline,
       260,
       {color: HIGHLIGHT_COLOR, strokeWidth: 2.5, opacity: 0.16},
-      random,
+      sampleRange,
     ),
     drawSpeckles(
       outline,
       260,
       {color: SHADOW_COLOR, strokeWidth: 4, opacity: 0.1},
-      random,
+      sampleRange,
     ),
     fillShape(createBevels(scutes, [2, 2.5]), HIGHLIGHT_COLOR, 0.18),
     fillShape(createBevels(scutes, [-2.5, -3]), SHADOW_COLOR, 0.24),
@@ -204,7 +206,7 @@ function drawTexture(
 
 export function drawHardCarapace(
   style: HardCarapaceStyle,
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): BodyPart {
   const geometry = buildCarapaceGeometry(style);
   const {outline} = geometry;
@@ -230,9 +232,9 @@ export function drawHardCarapace(
         ),
       ),
       ...style.streaks.flatMap(streak =>
-        drawStreaks(streak, scutes, discScutes, random),
+        drawStreaks(streak, scutes, discScutes, sampleRange),
       ),
-      ...drawTexture(scutes, discScutes, outline, random),
+      ...drawTexture(scutes, discScutes, outline, sampleRange),
       ...restrictLayers('full', [
         fillShape(
           subtractShape(

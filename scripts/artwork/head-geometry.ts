@@ -65,7 +65,7 @@ export function buildHeadGeometry(
   anatomy: HeadAnatomy,
   prefrontalPairCount: number | null,
 ): HeadGeometry {
-  const locate = (point: Point): Point => locateOnHead(anatomy, point);
+  const locatePoint = (point: Point): Point => locateOnHead(anatomy, point);
   const parseHalf = (pathData: string): Shape =>
     createSymmetricShape(parseHeadPath(anatomy, pathData).flat());
   const skull = parseHalf(anatomy.outlinePath);
@@ -74,7 +74,7 @@ export function buildHeadGeometry(
       .width /
       2 -
       anatomy.halfWidth * 0.055,
-    locate([0, y])[1],
+    locatePoint([0, y])[1],
   ];
   const eyes = addMirrorImages([
     createLens(
@@ -100,7 +100,7 @@ export function buildHeadGeometry(
     eyes,
     nostrils: addMirrorImages([
       createEllipse(
-        locate([9, 8]),
+        locatePoint([9, 8]),
         anatomy.length * 0.014,
         anatomy.length * 0.018,
       ),
@@ -108,7 +108,8 @@ export function buildHeadGeometry(
     scales,
     prefrontals: scales.filter(
       scale =>
-        measureBounds(scale).center[1] < locate([0, PREFRONTAL_REAR_LIMIT])[1],
+        measureBounds(scale).center[1] <
+        locatePoint([0, PREFRONTAL_REAR_LIMIT])[1],
     ),
   };
 }

@@ -31,13 +31,13 @@ function drawNeckTexture(
   anatomy: HeadAnatomy,
   {neck, skull}: HeadGeometry,
   colors: SkinColors,
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): Layer[] {
   const sites = divideInterval(88, 142, 8).flatMap(y =>
     divideInterval(-170, 170, 16).map(x =>
       locateOnHead(anatomy, [
-        x + random(-8, 8),
-        y + random(-2, 2) - (x / 90) ** 2,
+        x + sampleRange(-8, 8),
+        y + sampleRange(-2, 2) - (x / 90) ** 2,
       ]),
     ),
   );
@@ -46,8 +46,8 @@ function drawNeckTexture(
   );
   const folds = [101, 108, 115, 122].map(y =>
     createArc(
-      locateOnHead(anatomy, [random(-84, -60), y]),
-      locateOnHead(anatomy, [random(60, 84), y]),
+      locateOnHead(anatomy, [sampleRange(-84, -60), y]),
+      locateOnHead(anatomy, [sampleRange(60, 84), y]),
       7,
     ),
   );
@@ -62,7 +62,7 @@ export function drawHead(
   anatomy: HeadAnatomy,
   prefrontalPairCount: number | null,
   colors: SkinColors & {beak: string},
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): BodyPart {
   const geometry = buildHeadGeometry(anatomy, prefrontalPairCount);
   const {skull, eyes} = geometry;
@@ -70,7 +70,7 @@ export function drawHead(
   const surfaceLayers =
     prefrontalPairCount === null
       ? [
-          ...drawMottling(outline, random),
+          ...drawMottling(outline, sampleRange),
           // The pink pineal spot.
           fillShape(
             parseHeadPath(
@@ -87,7 +87,7 @@ export function drawHead(
           ...drawScales(
             geometry.scales.map(scale => insetShape(scale, 0.8, 2.5)),
             colors,
-            random,
+            sampleRange,
           ),
         ];
   const glints = eyes.map(eye => {
@@ -98,7 +98,7 @@ export function drawHead(
     outline,
     layers: [
       fillShape(outline, colors.skin),
-      ...drawNeckTexture(anatomy, geometry, colors, random),
+      ...drawNeckTexture(anatomy, geometry, colors, sampleRange),
       ...surfaceLayers,
       ...drawGradient(HIGHLIGHT_COLOR, 0.14, 5, fraction => [
         createEllipse(

@@ -119,13 +119,13 @@ export function drawSpeckles(
   shape: Shape,
   count: number,
   paint: {color: string; strokeWidth: number; opacity: number},
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): Layer {
   const interior = offsetShape(shape, -paint.strokeWidth);
   const {left, top, width, height} = measureBounds(shape);
   const centers = Array.from({length: count}, (): Point => [
-    left + random(0, width),
-    top + random(0, height),
+    left + sampleRange(0, width),
+    top + sampleRange(0, height),
   ]);
   return {
     ...paint,
@@ -135,8 +135,8 @@ export function drawSpeckles(
         center,
         projectPoint(
           center,
-          random(0.6, 2.5),
-          paint.strokeWidth * random(0.3, 0.6),
+          sampleRange(0.6, 2.5),
+          paint.strokeWidth * sampleRange(0.3, 0.6),
         ),
       ]),
   };

@@ -60,14 +60,14 @@ function createSlopes(width: number): Shape {
   });
 }
 
-export function drawLeatheryCarapace(random: RandomSource): BodyPart {
+export function drawLeatheryCarapace(sampleRange: RandomSource): BodyPart {
   const outline = LEATHERY_OUTLINE;
   const tubercles = RIDGES.flatMap(ridge =>
     divideInterval(0.01, 0.95, 30).map(fraction =>
       createLens(
         ridge(fraction),
-        ridge(fraction + random(0.018, 0.03)),
-        random(4.5, 8) * (1.1 - fraction * 0.4),
+        ridge(fraction + sampleRange(0.018, 0.03)),
+        sampleRange(4.5, 8) * (1.1 - fraction * 0.4),
       ),
     ),
   );
@@ -81,7 +81,7 @@ export function drawLeatheryCarapace(random: RandomSource): BodyPart {
       ...drawGradient('#05080c', 0.7, 9, fraction =>
         createSlopes(36 * fraction),
       ),
-      ...drawMottling(outline, random),
+      ...drawMottling(outline, sampleRange),
       ...drawEdgeShading(outline, 70, 0.4, 10),
       strokeShape(outline, SHADOW_COLOR, 2.5, 0.75),
       strokePolylines(

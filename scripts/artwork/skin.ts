@@ -27,7 +27,7 @@ export interface SkinColors {
 export function drawScales(
   scales: Shape[],
   colors: SkinColors,
-  random: RandomSource,
+  sampleRange: RandomSource,
 ): Layer[] {
   const visibleScales = scales.filter(scale => scale.length > 0);
   const centers = visibleScales.flatMap(scale =>
@@ -35,9 +35,9 @@ export function drawScales(
       scaleShape(
         insetShape(scale, 0, 6),
         measureBounds(scale).center,
-        random(0.55, 0.8),
+        sampleRange(0.55, 0.8),
       ),
-      [random(-1.5, 0.5), random(-1.5, 0.5)],
+      [sampleRange(-1.5, 0.5), sampleRange(-1.5, 0.5)],
     ),
   );
   return [
@@ -47,7 +47,7 @@ export function drawScales(
 }
 
 /** The pale mottling of the leatherback's scaleless skin. */
-export function drawMottling(shape: Shape, random: RandomSource): Layer[] {
+export function drawMottling(shape: Shape, sampleRange: RandomSource): Layer[] {
   const {width, height} = measureBounds(shape);
   const area = width * height;
   return [
@@ -55,20 +55,20 @@ export function drawMottling(shape: Shape, random: RandomSource): Layer[] {
       shape,
       area / 1500,
       {color: SPOT_COLOR, strokeWidth: 6, opacity: 0.75},
-      random,
+      sampleRange,
     ),
     ...restrictLayers('full', [
       drawSpeckles(
         shape,
         area / 600,
         {color: SPOT_COLOR, strokeWidth: 3.5, opacity: 0.65},
-        random,
+        sampleRange,
       ),
       drawSpeckles(
         shape,
         area / 230,
         {color: SPOT_COLOR, strokeWidth: 2, opacity: 0.4},
-        random,
+        sampleRange,
       ),
     ]),
   ];

@@ -27,25 +27,25 @@ const RIM_LIGHT_COLOR = '#f2f8fb';
 /** Draws a species in dorsal view. The output is deterministic. */
 export function drawTurtle(speciesCode: KnownSpeciesCode): BodyPart {
   const generateFraction = randomLcg(RANDOM_SEED);
-  const random: RandomSource = (min, max) =>
+  const sampleRange: RandomSource = (min, max) =>
     min + (max - min) * generateFraction();
   const {head, frontFlipper, rearFlipper, colors, clawCount} =
     BODY_BY_SPECIES[speciesCode];
   const flipperStyle = {colors, clawCount, hasScales: speciesCode !== 'Dc'};
   const softParts = [
-    drawFlipperPair(rearFlipper, flipperStyle, random),
-    drawFlipperPair(frontFlipper, flipperStyle, random),
+    drawFlipperPair(rearFlipper, flipperStyle, sampleRange),
+    drawFlipperPair(frontFlipper, flipperStyle, sampleRange),
     drawHead(
       head,
       SPECIES_BY_CODE[speciesCode].prefrontalScalePairs,
       colors,
-      random,
+      sampleRange,
     ),
   ];
   const carapace =
     speciesCode === 'Dc'
-      ? drawLeatheryCarapace(random)
-      : drawHardCarapace(CARAPACE_BY_SPECIES[speciesCode], random);
+      ? drawLeatheryCarapace(sampleRange)
+      : drawHardCarapace(CARAPACE_BY_SPECIES[speciesCode], sampleRange);
   const partsOutline = uniteShapes(softParts.map(part => part.outline));
   // A morphological closing rounds the notch between the neck and each flipper.
   const shoulders = intersectShapes(
