@@ -16,6 +16,7 @@ import {
   createFieldError,
   parseRequestInput,
 } from '../../models/request-validation';
+import {formatStartOfDay} from '../../server/time';
 import {requireAccount, type RouteTable} from './request';
 import {
   type FakeAccount,
@@ -60,7 +61,7 @@ export const accountRoutes: RouteTable = {
         role: 'citizen',
         language,
         homeRegion: null,
-        createdAt: new Date().toISOString(),
+        createdAt: formatStartOfDay(Date.now()),
       },
       tokens: new Set(),
       resetCode: null,

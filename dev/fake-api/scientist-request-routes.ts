@@ -7,6 +7,7 @@ import {
   assertNoCoordinatesInText,
   parseRequestInput,
 } from '../../models/request-validation';
+import {formatStartOfDay} from '../../server/time';
 import {
   type FakeRequest,
   type FakeResponse,
@@ -72,7 +73,7 @@ export const scientistRequestRoutes: RouteTable = {
       id: crypto.randomUUID(),
       userId: user.id,
       status: 'pending',
-      createdAt: new Date().toISOString(),
+      createdAt: formatStartOfDay(Date.now()),
       decidedAt: null,
     };
     request.state.scientistRequests.push(scientistRequest);
