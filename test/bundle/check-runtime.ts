@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
-import {randomUUID} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import vm from 'node:vm';
 import {buildReleaseBundle} from '../../scripts/release-bundle';
 import {createFakeDependencies} from '../support/fake-dependencies';
+import {createObservationInput} from '../support/observation-inputs';
 import {createPhotoFixture} from '../support/photo-fixtures';
 
 /** A new context has no Buffer, DOM or TextDecoder. This removes what else Hermes lacks. */
@@ -30,17 +30,8 @@ export async function checkRuntime(metroArguments: string[]) {
       location,
       takenAt: '2025-10-17T06:30:00-10:00',
     }),
-    observation: {
-      id: randomUUID(),
-      type: 'track',
-      speciesCode: 'Cm',
-      dateSource: 'photo',
-      locAccuracyM: null,
-      notes: '',
-      nestId: null,
-      details: {widthCm: 95, pattern: 'symmetric', outcome: 'nested'},
-      photos: [],
-    },
+    // The scenario takes the location and the date from the photo.
+    observation: createObservationInput({location: null}),
   };
   const context = vm.createContext({
     AbortController,

@@ -5,7 +5,7 @@ import type {ReceivedMail} from '../../dev/mail-inbox';
 import {errorResponseSchema} from '../../models/api-errors';
 import type {Role} from '../../models/roles';
 import {sanitizePhoto} from '../../server/photos/sanitize-photo';
-import {fastPasswordHasher, startTestServer} from '../support/test-server';
+import {startTestServer} from '../support/test-server';
 
 interface Backend {
   guest: AxiosInstance;
@@ -34,9 +34,7 @@ async function startFakeBackend(): Promise<Backend> {
 }
 
 async function startRealBackend(): Promise<Backend> {
-  const {url, inbox, setRole, stop} = await startTestServer({
-    passwordHasher: fastPasswordHasher,
-  });
+  const {url, inbox, setRole, stop} = await startTestServer();
   return {
     guest: axios.create({baseURL: url, adapter: 'fetch', validateStatus: null}),
     setRole,
@@ -109,16 +107,4 @@ export async function listObservations(client: AxiosInstance, parameters = {}) {
     client.get('/observations', {params: {mine: 1, ...parameters}}),
     200,
   );
-}
-
-export function buildUploadForm(
-  observationId: string,
-  photoId: string,
-  content: Uint8Array,
-) {
-  const form = new FormData();
-  form.append('id', photoId);
-  form.append('observationId', observationId);
-  form.append('file', new Blob([content], {type: 'image/jpeg'}), 'photo.jpg');
-  return form;
 }

@@ -2,9 +2,10 @@ import {randomUUID} from 'node:crypto';
 import axios from 'axios';
 import {SLOW_LATENCY_MS} from '../../dev/network-conditions';
 import {OBSERVATION_TYPES} from '../../models/fields';
+import {buildPhotoForm} from '../server/api-client';
 import {buildPayload} from '../support/observation-payloads';
 import {createPhotoFixture} from '../support/photo-fixtures';
-import {buildUploadForm, createNodeFakeApi} from './contract-backends';
+import {createNodeFakeApi} from './contract-backends';
 
 const CREDENTIALS = {email: 'hina@example.org', password: 'long enough'};
 
@@ -85,7 +86,7 @@ describe('assertNoPlaintextCoordinates', () => {
     });
     const fakeApi = await sendRequest({
       url: '/photos',
-      data: buildUploadForm(randomUUID(), randomUUID(), jpeg),
+      data: buildPhotoForm(randomUUID(), randomUUID(), jpeg),
     });
     expect(fakeApi.assertNoPlaintextCoordinates).toThrow('body.file');
   });

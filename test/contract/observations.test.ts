@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {MAX_JSON_BODY_BYTES} from '../../models/limits';
 import {OBSERVATION_TYPES} from '../../models/fields';
 import {observationPageSchema} from '../../models/observation-api';
+import {HOUR_MS} from '../../server/time';
 import {
   buildPayload,
   buildPhotoReference,
@@ -12,8 +13,6 @@ import {
   expectStatus,
   listObservations,
 } from './contract-backends';
-
-const HOUR_MS = 3_600_000;
 
 describeContract('observations', api => {
   async function createRecord(overrides = {}) {

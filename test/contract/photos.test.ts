@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 import {MAX_PHOTO_BYTES} from '../../models/limits';
+import {buildPhotoForm} from '../server/api-client';
 import {
   buildPayload,
   buildPhotoReference,
 } from '../support/observation-payloads';
 import {createPhotoFixture} from '../support/photo-fixtures';
 import {
-  buildUploadForm,
   describeContract,
   expectRefusal,
   expectStatus,
@@ -29,7 +29,7 @@ describeContract('photos', api => {
       photoId = photo.id,
       content = jpeg,
     } = {}) =>
-      sender.post('/photos', buildUploadForm(observationId, photoId, content));
+      sender.post('/photos', buildPhotoForm(observationId, photoId, content));
     return {
       client,
       photo,

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import sharp from 'sharp';
 import type {StoredObservation} from '../../models/observation-api';
 import {
   buildPayload,
   buildPhotoReference,
 } from '../support/observation-payloads';
+import {createPhotoFixture} from '../support/photo-fixtures';
 
 export const TEST_PASSWORD = 'correct horse battery';
 export const SCIENTIST_REQUEST_BODY = {
@@ -13,9 +13,7 @@ export const SCIENTIST_REQUEST_BODY = {
 };
 
 export function createJpeg(width = 64, height = 48): Promise<Buffer> {
-  return sharp({create: {width, height, channels: 3, background: 'teal'}})
-    .jpeg()
-    .toBuffer();
+  return createPhotoFixture({width, height});
 }
 
 export function buildPhotoForm(
@@ -117,20 +115,33 @@ export class ApiClient {
   }
 }
 
-export async function signUpUser(
+async function authenticateUser(
+  server: {url: string},
+  path: string,
+  fields: {email: string; language?: string},
+) {
+  const {status, body} = await new ApiClient(server).sendRequest('POST', path, {
+    ...fields,
+    password: TEST_PASSWORD,
+  });
+  if (!body.token) {
+    throw new Error(`POST ${path} returned status ${status}`);
+  }
+  return Object.assign(new ApiClient(server, body.token), {
+    email: fields.email,
+    userId: body.user.id as string,
+  });
+}
+
+export type TestUser = Awaited<ReturnType<typeof authenticateUser>>;
+
+export function signUpUser(
   server: {url: string},
   {email = `${randomUUID()}@example.org`, language = 'en'} = {},
 ) {
-  const {status, body} = await new ApiClient(server).sendRequest(
-    'POST',
-    '/auth/signup',
-    {email, password: TEST_PASSWORD, language},
-  );
-  if (status !== 201) {
-    throw new Error(`POST /auth/signup returned status ${status}`);
-  }
-  return Object.assign(new ApiClient(server, body.token), {
-    email,
-    userId: body.user.id as string,
-  });
+  return authenticateUser(server, '/auth/signup', {email, language});
+}
+
+export function logInUser(server: {url: string}, email: string) {
+  return authenticateUser(server, '/auth/login', {email});
 }

@@ -3,7 +3,7 @@ import {
   buildPayload,
   buildPhotoReference,
 } from '../support/observation-payloads';
-import {fastPasswordHasher, startTestServer} from '../support/test-server';
+import {startTestServer} from '../support/test-server';
 import {
   ApiClient,
   buildPhotoForm,
@@ -53,7 +53,7 @@ const EXPECTED_STATUSES = {
 let server;
 
 beforeAll(async () => {
-  server = await startTestServer({passwordHasher: fastPasswordHasher});
+  server = await startTestServer();
 });
 
 afterAll(() => server.stop());

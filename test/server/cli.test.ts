@@ -1,21 +1,15 @@
 import {createPublicKey, hash} from 'node:crypto';
-import {
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import {readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {formatKeyFingerprint} from '../../models/key-fingerprint';
 import {setAccountRole} from '../../server/operations/set-account-role';
 import {writeKeyPair} from '../../server/operations/write-key-pair';
 import {
   createTemporaryDirectory,
-  fastPasswordHasher,
   startTestServer,
 } from '../support/test-server';
 import {SCIENTIST_REQUEST_BODY, signUpUser} from './api-client';
+import {getFileMode} from './data-files';
 import {runCli} from './server-process';
 
 let directory;
@@ -41,7 +35,7 @@ describe('generate-keys', () => {
     expect(readFileSync(path.join(directory, 'keys/public.pem'), 'utf8')).toBe(
       publicKey.export({type: 'spki', format: 'pem'}),
     );
-    expect(statSync(privateKeyPath).mode.toString(8)).toMatch(/600$/);
+    expect(getFileMode(privateKeyPath)).toBe('600');
     expect(stdout).toContain(
       formatKeyFingerprint(
         hash(
@@ -69,7 +63,7 @@ describe('generate-keys', () => {
 
 describe('set-role', () => {
   test('takes effect on a running server, and closes the pending request', async () => {
-    const server = await startTestServer({passwordHasher: fastPasswordHasher});
+    const server = await startTestServer();
     try {
       const user = await signUpUser(server, {email: 'moana@example.org'});
       await user.sendRequest(

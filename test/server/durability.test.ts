@@ -68,7 +68,7 @@ describe('the server process', () => {
   });
 
   test('answers 503 when its files cannot grow, and keeps every acknowledged write', async () => {
-    server = await startServerProcess(environment, 1024 * 1024);
+    server = await startServerProcess(environment, 512 * 1024);
     const user = await signUpUser(server);
     const {payload, photoId} = await user.createObservation();
     const largeJpeg = await sharp({

@@ -1,9 +1,10 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import timers from 'node:timers';
 import {getPhotoPath} from '../../server/data-directory';
 import {openExistingDatabase} from '../../server/database/open-database';
 import {buildPayload} from '../support/observation-payloads';
-import {fastPasswordHasher, startTestServer} from '../support/test-server';
+import {startTestServer} from '../support/test-server';
 import {
   buildPhotoForm,
   createJpeg,
@@ -30,7 +31,7 @@ function countDatasetRows() {
 }
 
 beforeEach(async () => {
-  server = await startTestServer({passwordHasher: fastPasswordHasher});
+  server = await startTestServer();
   user = await signUpUser(server);
 });
 
@@ -111,12 +112,15 @@ test('a reader such as a backup blocks no deletion, and the WAL is truncated aft
   await user.createObservation(NOTES);
   const reader = openExistingDatabase(server.dataDirectory, {readonly: true});
   reader.exec('BEGIN; SELECT * FROM observations');
+  const startTimer = jest.spyOn(timers, 'setTimeout');
 
   expect((await user.sendRequest('DELETE', '/me')).status).toBe(204);
   expect(findStoredValues([NOTES])).toEqual([NOTES]);
 
   reader.close();
-  await server.app.erasureJob.run();
+  const [retryTruncation] = startTimer.mock.lastCall;
+  startTimer.mockRestore();
+  retryTruncation();
   expect(findStoredValues([NOTES, user.email])).toEqual([]);
 });
 
@@ -125,11 +129,7 @@ test('a restart completes an interrupted account deletion, and removes orphan fi
   await Promise.all(
     Array.from({length: 120}, () => user.createObservation(NOTES)),
   );
-  const database = openExistingDatabase(server.dataDirectory, {
-    readonly: false,
-  });
-  database.exec('DELETE FROM users; UPDATE owners SET deleted = 1');
-  database.close();
+  server.executeSql('DELETE FROM users; UPDATE owners SET deleted = 1');
   const orphanPath = getPhotoPath(server.dataDirectory, 'ab'.repeat(16));
   mkdirSync(path.dirname(orphanPath), {recursive: true});
   writeFileSync(orphanPath, 'partial upload');

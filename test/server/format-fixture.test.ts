@@ -1,6 +1,7 @@
 import {cpSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import {SCHEMA_VERSION} from '../../server/migrations';
+import {argon2PasswordHasher} from '../../server/password-hasher';
 import {MINUTE_MS} from '../../server/time';
 import {
   createTemporaryDirectory,
@@ -34,6 +35,7 @@ describe.each(SCHEMA_VERSIONS)(
         recursive: true,
       });
       server = await startTestServer({
+        passwordHasher: argon2PasswordHasher,
         environment: {DATA_DIR: dataDirectory, OWNER_ID_SECRET: FIXTURE_SECRET},
         getNowMs: () => FIXTURE_TIME_MS + MINUTE_MS,
       });

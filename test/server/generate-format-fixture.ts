@@ -3,6 +3,7 @@ import {cpSync, existsSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {OBSERVATION_TYPES} from '../../models/fields';
 import {SCHEMA_VERSION} from '../../server/migrations';
+import {argon2PasswordHasher} from '../../server/password-hasher';
 import {buildPayload} from '../support/observation-payloads';
 import {startTestServer, type TestServer} from '../support/test-server';
 import {SCIENTIST_REQUEST_BODY, signUpUser, TEST_PASSWORD} from './api-client';
@@ -87,6 +88,7 @@ async function generateFixture(fixtureDirectory: string) {
     );
   }
   const server = await startTestServer({
+    passwordHasher: argon2PasswordHasher,
     environment: {OWNER_ID_SECRET: FIXTURE_SECRET},
     getNowMs: () => FIXTURE_TIME_MS,
   });

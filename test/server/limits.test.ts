@@ -1,12 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 import {MAX_JSON_BODY_BYTES, MAX_PHOTO_BYTES} from '../../models/limits';
-import {openExistingDatabase} from '../../server/database/open-database';
 import {
   buildPayload,
   buildPhotoReference,
 } from '../support/observation-payloads';
-import {fastPasswordHasher, startTestServer} from '../support/test-server';
+import {startTestServer} from '../support/test-server';
 import {buildPhotoForm, createJpeg, signUpUser} from './api-client';
 import {startPartialRequest} from './partial-request';
 
@@ -41,10 +40,7 @@ async function createJpegWithRepeatedScan(scanCount) {
 }
 
 beforeEach(async () => {
-  server = await startTestServer({
-    passwordHasher: fastPasswordHasher,
-    environment: {STORAGE_LIMIT_MIB: '1'},
-  });
+  server = await startTestServer({environment: {STORAGE_LIMIT_MIB: '1'}});
   user = await signUpUser(server);
 });
 
@@ -166,11 +162,7 @@ test('a full account can edit and delete but not add, and a removed photo frees 
       pendingRecord.photoId,
       await createJpeg(),
     );
-  const database = openExistingDatabase(server.dataDirectory, {
-    readonly: false,
-  });
-  database.exec('UPDATE owners SET stored_byte_count = 1024 * 1024');
-  database.close();
+  server.executeSql('UPDATE owners SET stored_byte_count = 1024 * 1024');
 
   expect((await postObservation(buildPayload())).body.error).toEqual({
     code: 'quota_exceeded',

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {SMTPServer} from 'smtp-server';
 import {DAY_MS, HOUR_MS} from '../../server/time';
-import {fastPasswordHasher, startTestServer} from '../support/test-server';
+import {startTestServer} from '../support/test-server';
 import {
   ApiClient,
   SCIENTIST_REQUEST_BODY,
@@ -36,10 +36,7 @@ async function deliverMails({email}) {
 }
 
 beforeAll(async () => {
-  server = await startTestServer({
-    passwordHasher: fastPasswordHasher,
-    getNowMs: () => nowMs,
-  });
+  server = await startTestServer({getNowMs: () => nowMs});
   admin = await signUpUser(server);
   server.setRole(admin.email, 'admin');
 });

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import sharp from 'sharp';
+import {
+  buildPayload,
+  buildPhotoReference,
+} from '../support/observation-payloads';
 import {createPhotoFixture} from '../support/photo-fixtures';
-import {fastPasswordHasher, startTestServer} from '../support/test-server';
+import {startTestServer} from '../support/test-server';
 import {buildPhotoForm, createJpeg, signUpUser} from './api-client';
 import {listPhotoFileKeys, readAllBytes} from './data-files';
 import {startPartialRequest} from './partial-request';
@@ -14,7 +18,7 @@ function createSegment(marker, text) {
 }
 
 beforeEach(async () => {
-  server = await startTestServer({passwordHasher: fastPasswordHasher});
+  server = await startTestServer();
   user = await signUpUser(server);
 });
 
@@ -122,12 +126,13 @@ test('refuses malformed multipart bodies with a coded error', async () => {
 });
 
 test('parallel repeats of a record and its photo store one copy of each', async () => {
-  const {payload, photoId} = await user.createObservation();
+  const photo = buildPhotoReference();
+  const payload = buildPayload('live', {photos: [photo]});
   const jpeg = await createJpeg();
   const uploads = await Promise.all(
     Array.from({length: 4}, async () => {
       await user.sendRequest('POST', '/observations', payload);
-      return user.uploadPhoto(payload.id, photoId, jpeg);
+      return user.uploadPhoto(payload.id, photo.id, jpeg);
     }),
   );
 

@@ -1,5 +1,5 @@
-import {statSync} from 'node:fs';
 import {getDatabasePath, getPhotoDirectory} from '../../server/data-directory';
+import {argon2PasswordHasher} from '../../server/password-hasher';
 import {buildPayload} from '../support/observation-payloads';
 import {startTestServer, TEST_ENVIRONMENT} from '../support/test-server';
 import {
@@ -9,32 +9,17 @@ import {
   signUpUser,
   TEST_PASSWORD,
 } from './api-client';
-import {readAllBytes} from './data-files';
+import {getFileMode, listTableValues, readAllBytes} from './data-files';
 
 const POSITION = '-17.5388, -149.8295';
 const POSITION_PATTERN = /17\.5388|149\.8295/;
-const DATASET_TABLES = [
-  'owners',
-  'observations',
-  'observation_documents',
-  'photos',
-];
 
 let server;
 let user;
 let record;
 
-/** Integers are left out: counters and row numbers start at 1 in every table. */
-function listTableValues(tableNames) {
-  return tableNames
-    .flatMap(name => server.queryDatabase(`SELECT * FROM ${name}`))
-    .flatMap(Object.values)
-    .filter(value => value !== null && typeof value !== 'number')
-    .map(value => value.toString('hex'));
-}
-
 beforeAll(async () => {
-  server = await startTestServer();
+  server = await startTestServer({passwordHasher: argon2PasswordHasher});
   user = await signUpUser(server);
   record = await user.createObservationWithPhoto();
   await user.sendRequest('POST', '/scientist-requests', SCIENTIST_REQUEST_BODY);
@@ -135,19 +120,15 @@ test('repeats no position from a URL, a header, a multipart field or a scientist
 });
 
 test('no value of an account table appears in a dataset table, or the reverse', () => {
-  const accountTables = server
-    .queryDatabase("SELECT name FROM sqlite_schema WHERE type = 'table'")
-    .map(({name}) => name)
-    .filter(name => !DATASET_TABLES.includes(name));
-  const accountValues = listTableValues(accountTables).filter(
-    value => value.length > 2,
-  );
-  const datasetValues = listTableValues(DATASET_TABLES);
+  const {accountValues, datasetValues} = listTableValues(server);
 
   expect(accountValues).toContain(user.userId);
   expect(datasetValues).toContain(record.payload.id);
   expect(
-    accountValues.filter(value => datasetValues.join().includes(value)),
+    // A language code can occur in any text.
+    accountValues.filter(
+      value => value.length > 2 && datasetValues.join().includes(value),
+    ),
   ).toEqual([]);
   expect(
     datasetValues.filter(value => accountValues.join().includes(value)),
@@ -188,7 +169,7 @@ test('only the owner can read the database and the photos', () => {
     databasePath,
     `${databasePath}-wal`,
     getPhotoDirectory(server.dataDirectory),
-  ].map(filePath => statSync(filePath).mode.toString(8).slice(-3));
+  ].map(getFileMode);
 
   expect(modes).toEqual(['600', '600', '700']);
 });
@@ -213,7 +194,7 @@ test('logs name the route of a refusal, but no address, account, token or record
     user.email,
     user.userId,
     user.token,
-    ...listTableValues(DATASET_TABLES),
+    ...listTableValues(server).datasetValues,
   ];
 
   expect(log).toContain('"url":"/observations/:id"');

@@ -16,7 +16,10 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Starts `server/main.ts` in a child process, optionally under `ulimit -f`. */
+/**
+ * Starts `server/main.ts` in a child process, optionally under `ulimit -f`. The
+ * limit is twice `maxFileBytes` in a shell whose unit is 1024 bytes.
+ */
 export async function startServerProcess(
   environment: Environment,
   maxFileBytes?: number,

@@ -1,9 +1,8 @@
 import {rmSync} from 'node:fs';
 import {readServerSettings, readSettings} from '../../server/config';
 import {getDatabasePath} from '../../server/data-directory';
-import {openExistingDatabase} from '../../server/database/open-database';
 import {SCHEMA_VERSION} from '../../server/migrations';
-import {fastPasswordHasher, startTestServer} from '../support/test-server';
+import {startTestServer} from '../support/test-server';
 import {signUpUser} from './api-client';
 import {listPhotoFileKeys} from './data-files';
 
@@ -55,7 +54,7 @@ describe('the server refuses to start', () => {
   let record;
 
   beforeEach(async () => {
-    server = await startTestServer({passwordHasher: fastPasswordHasher});
+    server = await startTestServer();
     user = await signUpUser(server);
     record = await user.createObservationWithPhoto();
   });
@@ -72,11 +71,7 @@ describe('the server refuses to start', () => {
   });
 
   test('on a database from a newer release', async () => {
-    const database = openExistingDatabase(server.dataDirectory, {
-      readonly: false,
-    });
-    database.pragma(`user_version = ${SCHEMA_VERSION + 1}`);
-    database.close();
+    server.executeSql(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
 
     await expect(server.restart()).rejects.toThrow(
       `schema version ${SCHEMA_VERSION + 1}`,

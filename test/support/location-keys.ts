@@ -1,54 +1,91 @@
 import {
   createPrivateKey,
-  generateKeyPairSync,
+  createPublicKey,
   type KeyObject,
   privateDecrypt,
+  publicEncrypt,
 } from 'node:crypto';
 import {
+  type Coordinates,
   type LocationPlaintext,
   locationPlaintextSchema,
 } from '../../models/location';
 
-/** For tests that never decrypt: the private key was discarded. */
-export const TEST_PUBLIC_KEY_PEM = `-----BEGIN PUBLIC KEY-----
-MIIBojANBgkqhkiG9w0BAQEFAAOCAY8AMIIBigKCAYEAso/79R4WquEzVLky5qVe
-wWeQMn/v+5rG31wg4DL+Ir7sTXBpzCOChkL3su62M1UMQ1tSGmsKn0u7CXGGp9+E
-uRuxKN5VXlp1Xo8ebqLWK8BXxBcbe1wc3b9yWLqrnuYVa8X6l3wbBunu8idWnS06
-aw2h6EanXXTJtbkq3A/HrfxQm9kIdCXTuTmg4VHyqhIln2TBDd43tGnDVPPSpFuc
-S8oEgS6WQ/jOnW1+XA1GgghA9BEQeH6tG0yJbxW431bv8fbM7cG20p+qzCQFjzCv
-yLkyUyTPTOb8CX+/g/qEweZOcPaPXf2q5jeHAu2k9dp1FB2E4AXO96cvlA3QoN/o
-xJOhtjz2KZeNSKe6DIiY9/mDI5c6sdbrws+AVK+jMcAb+KHfBsGimcQBdtCtsZEz
-jkQKr5n8r2qK0h891vmZ2pajCZ7PbPh630l5B69b4isEMBVL7R8pIKEqNCio/AKi
-AR1EoEtV/DGFJzTZ20uZ8vXdII+x8PyfbC6fg5l6kdmvAgMBAAE=
------END PUBLIC KEY-----
-`;
-
-interface LocationKeys {
-  publicKeyPem: string;
-  privateKeyPem: string;
+function computeModularInverse(value: bigint, modulus: bigint): bigint {
+  const remainder = value % modulus;
+  return remainder === 1n
+    ? 1n
+    : modulus -
+        (computeModularInverse(modulus, remainder) * modulus) / remainder;
 }
 
-let cachedKeys: LocationKeys | undefined;
-let cachedPrivateKey: KeyObject | undefined;
-
-/** Generates one key pair per process, on the first call. */
-export function getLocationKeys(): LocationKeys {
-  if (!cachedKeys) {
-    const {publicKey, privateKey} = generateKeyPairSync('rsa', {
-      modulusLength: 3072,
-      publicKeyEncoding: {type: 'spki', format: 'pem'},
-      privateKeyEncoding: {type: 'pkcs8', format: 'pem'},
-    });
-    cachedKeys = {publicKeyPem: publicKey, privateKeyPem: privateKey};
-  }
-  return cachedKeys;
+function encodeInteger(value: bigint): string {
+  const hex = value.toString(16);
+  return Buffer.from(hex.length % 2 ? `0${hex}` : hex, 'hex').toString(
+    'base64url',
+  );
 }
 
-/** Decrypts a ciphertext made with the public key of `getLocationKeys`. */
+function createRsaKey(p: bigint, q: bigint): KeyObject {
+  const e = 65537n;
+  const d = computeModularInverse(e, (p - 1n) * (q - 1n));
+  const qi = computeModularInverse(q, p);
+  const integers = {
+    n: p * q,
+    e,
+    d,
+    p,
+    q,
+    dp: d % (p - 1n),
+    dq: d % (q - 1n),
+    qi,
+  };
+  const entries = Object.entries(integers).map(([name, value]) => [
+    name,
+    encodeInteger(value),
+  ]);
+  return createPrivateKey({
+    format: 'jwk',
+    key: {kty: 'RSA', ...Object.fromEntries(entries)},
+  });
+}
+
+/**
+ * A 3072-bit key from the two largest 1536-bit primes, so it protects nothing.
+ * Unlike a generated key it costs no time, and its ciphertexts can start with
+ * `+`, which most keys' smaller modulus excludes.
+ */
+export const TEST_PRIVATE_KEY = createRsaKey(
+  2n ** 1536n - 3453n,
+  2n ** 1536n - 4977n,
+);
+
+export const TEST_PUBLIC_KEY_PEM = createPublicKey(TEST_PRIVATE_KEY)
+  .export({type: 'spki', format: 'pem'})
+  .toString();
+
+export function getLocationKeys() {
+  return {publicKeyPem: TEST_PUBLIC_KEY_PEM};
+}
+
+export function encryptText(plaintext: string, key = TEST_PRIVATE_KEY): string {
+  return publicEncrypt(
+    {key, oaepHash: 'sha256'},
+    Buffer.from(plaintext),
+  ).toString('base64');
+}
+
+export function encryptLocation(
+  id: string,
+  location: Coordinates,
+  key?: KeyObject,
+): string {
+  return encryptText(JSON.stringify({version: 1, id, ...location}), key);
+}
+
 export function decryptLocation(locEncrypted: string): LocationPlaintext {
-  cachedPrivateKey ??= createPrivateKey(getLocationKeys().privateKeyPem);
   const plaintext = privateDecrypt(
-    {key: cachedPrivateKey, oaepHash: 'sha256'},
+    {key: TEST_PRIVATE_KEY, oaepHash: 'sha256'},
     Buffer.from(locEncrypted, 'base64'),
   );
   return locationPlaintextSchema.parse(JSON.parse(plaintext.toString()));

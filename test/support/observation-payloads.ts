@@ -1,4 +1,6 @@
 import {randomBytes, randomUUID} from 'node:crypto';
+import {z} from 'zod';
+import {createTypedSchema} from '../../models/field-schemas';
 import type {Details, ObservationType} from '../../models/fields';
 import type {PhotoReference} from '../../models/observation';
 import type {ObservationPayload} from '../../models/observation-api';
@@ -14,14 +16,15 @@ type PayloadOverrides<Type extends ObservationType> = Partial<
   details?: Partial<Details<Type>>;
 };
 
-const DETAILS_BY_TYPE: {[Type in ObservationType]: Details<Type>} = {
+const SAMPLE_VALUES_BY_TYPE: {
+  [Type in ObservationType]: Partial<Details<Type>>;
+} = {
   live: {
     behaviour: 'swimming',
     ccl_cm: 85.5,
     sizeClass: 'large',
     tagId: 'PF-1042',
     injuries: ['fishing_line'],
-    feedingItem: null,
   },
   track: {widthCm: 95, pattern: 'symmetric', outcome: 'nested'},
   nest: {
@@ -39,12 +42,24 @@ const DETAILS_BY_TYPE: {[Type in ObservationType]: Details<Type>} = {
     unhatchedEmbryo: 10,
     pippedLive: 0,
     pippedDead: 0,
-    depredatedEggs: null,
     incubationDays: 58,
   },
   emergence: {countToSea: 72, disoriented: 3, lightPollution: true},
   predator: {predator: 'dog', evidence: 'tracks'},
 };
+
+const detailsSchema = createTypedSchema(
+  {},
+  {createObjectSchema: z.strictObject},
+);
+
+/** The schema gives each field without a sample value its empty value. */
+const DETAILS_BY_TYPE = Object.fromEntries(
+  Object.entries(SAMPLE_VALUES_BY_TYPE).map(([type, details]) => [
+    type,
+    detailsSchema.parse({type, details}).details,
+  ]),
+);
 
 export function buildPhotoReference(): PhotoReference {
   return {id: randomUUID(), width: 2048, height: 1536};

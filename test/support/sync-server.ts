@@ -1,20 +1,14 @@
-import {readdirSync, rmSync} from 'node:fs';
+import {rmSync} from 'node:fs';
 import type {InjectOptions} from 'fastify';
-import {authenticationSchema} from '../../models/account';
-import {MAX_PAGE_SIZE} from '../../models/limits';
-import {
-  observationPageSchema,
-  type StoredObservation,
-} from '../../models/observation-api';
+import {type StoredObservation} from '../../models/observation-api';
 import {createBackup, restoreBackup} from '../../server/backup/backups';
+import {ApiClient, logInUser, signUpUser} from '../server/api-client';
+import {listPhotoFileKeys} from '../server/data-files';
 import {
   createTemporaryDirectory,
-  fastPasswordHasher,
   startTestServer,
   type TestServer,
 } from './test-server';
-
-export const TEST_PASSWORD = 'correct horse battery';
 
 export interface TestRequest {
   method: string;
@@ -49,7 +43,7 @@ export class SyncServer {
   /** Replaced by `restoreBackup`. */
   instance: TestServer;
   private accountCount = 0;
-  private readonly tokensByEmail = new Map<string, string>();
+  private readonly clientsByEmail = new Map<string, ApiClient>();
   private readonly backupDirectories: string[] = [];
 
   private constructor(instance: TestServer) {
@@ -57,9 +51,7 @@ export class SyncServer {
   }
 
   static async start(): Promise<SyncServer> {
-    return new SyncServer(
-      await startTestServer({passwordHasher: fastPasswordHasher}),
-    );
+    return new SyncServer(await startTestServer());
   }
 
   async stop(): Promise<void> {
@@ -92,48 +84,32 @@ export class SyncServer {
   async createAccount(
     email = `observer${++this.accountCount}@example.org`,
   ): Promise<string> {
-    await this.requestToken('/auth/signup', email);
+    this.clientsByEmail.set(email, await signUpUser(this.instance, {email}));
     return email;
   }
 
-  /** Sends a request as another API client of the account would. */
-  async requestAsAccount(email: string, options: InjectOptions) {
-    const token =
-      this.tokensByEmail.get(email) ??
-      (await this.requestToken('/auth/login', email));
-    const headers = {authorization: `Bearer ${token}`};
-    return this.instance.app.inject({...options, headers});
+  /** Resolves with an API client of the account that is not the app. */
+  async getClient(email: string): Promise<ApiClient> {
+    const client =
+      this.clientsByEmail.get(email) ?? (await logInUser(this.instance, email));
+    this.clientsByEmail.set(email, client);
+    return client;
   }
 
   async revokeToken(token: string | null): Promise<void> {
-    await this.instance.app.inject({
-      method: 'POST',
-      url: '/auth/logout',
-      headers: {authorization: `Bearer ${token}`},
-    });
+    await new ApiClient(this.instance, token ?? undefined).sendRequest(
+      'POST',
+      '/auth/logout',
+    );
   }
 
   /** Lists the account's records that are not deleted, in order of change. */
-  async listObservations(
-    email: string,
-    cursor = '0',
-  ): Promise<StoredObservation[]> {
-    const response = await this.requestAsAccount(email, {
-      url: `/observations?mine=1&limit=${MAX_PAGE_SIZE}&cursor=${cursor}`,
-    });
-    const page = observationPageSchema.parse(response.json());
-    return [
-      ...page.items.filter(item => !item.deleted),
-      ...(page.hasMore
-        ? await this.listObservations(email, page.nextCursor)
-        : []),
-    ];
+  async listObservations(email: string): Promise<StoredObservation[]> {
+    return (await this.getClient(email)).listObservations();
   }
 
   countPhotoFiles(): number {
-    return readdirSync(this.instance.dataDirectory, {recursive: true}).filter(
-      file => String(file).endsWith('.jpg'),
-    ).length;
+    return listPhotoFileKeys(this.instance.dataDirectory).length;
   }
 
   /** Resolves with the backup's directory. */
@@ -149,21 +125,9 @@ export class SyncServer {
     await this.instance.stop();
     const dataDirectory = createTemporaryDirectory();
     await restoreBackup(backupDirectory, dataDirectory);
-    this.tokensByEmail.clear();
+    this.clientsByEmail.clear();
     this.instance = await startTestServer({
-      passwordHasher: fastPasswordHasher,
       environment: {DATA_DIR: dataDirectory},
     });
-  }
-
-  private async requestToken(url: string, email: string): Promise<string> {
-    const response = await this.instance.app.inject({
-      method: 'POST',
-      url,
-      payload: {email, password: TEST_PASSWORD},
-    });
-    const {token} = authenticationSchema.parse(response.json());
-    this.tokensByEmail.set(email, token);
-    return token;
   }
 }

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {setImmediate as waitForImmediate} from 'node:timers/promises';
 import type {
   LocalObservation,
@@ -9,14 +8,15 @@ import type {ServiceDependencies} from '../../services/dependencies';
 import {getPhotoFileName} from '../../services/photo-file-service';
 import {createAppStores} from '../../stores/create-app-stores';
 import type {AppStores} from '../../stores/store-types';
+import {TEST_PASSWORD} from '../server/api-client';
 import {
   createFakeDependencies,
   type FakeDependencies,
 } from './fake-dependencies';
+import {createObservationInput} from './observation-inputs';
 import {createPhotoFixture} from './photo-fixtures';
 import {
   type SyncServer,
-  TEST_PASSWORD,
   type TestRequest,
   type TestResponse,
 } from './sync-server';
@@ -36,34 +36,6 @@ export const loseResponse: RequestHandler = async forwardRequest => {
   await forwardRequest();
   throw new Error('response lost');
 };
-
-export const LIVE_DETAILS = {
-  behaviour: 'swimming' as const,
-  ccl_cm: 85.5,
-  sizeClass: null,
-  tagId: null,
-  injuries: [],
-  feedingItem: null,
-};
-
-export function createObservationInput(
-  overrides: Partial<ObservationInput> = {},
-): ObservationInput {
-  return {
-    id: randomUUID(),
-    type: 'live',
-    details: LIVE_DETAILS,
-    speciesCode: 'Cm',
-    observedAt: '2025-11-14T06:30:00-10:00',
-    dateSource: 'device',
-    location: {latitude: -17.5388, longitude: -149.8295},
-    locAccuracyM: 8,
-    notes: '',
-    nestId: null,
-    photos: [],
-    ...overrides,
-  } as ObservationInput;
-}
 
 function createDeferred<Value = void>() {
   let resolve: (value: Value | PromiseLike<Value>) => void = () => {};
@@ -88,8 +60,10 @@ const jpegsByWidth = new Map<number, Buffer>();
 /** The real stores and services on in-memory storage that outlives a kill. */
 export class TestDevice {
   readonly dependencies: FakeDependencies;
-  /** Every request that left the device, oldest first. */
+  /** Every request that the app attempted, offline too, oldest first. */
   readonly requests: TestRequest[] = [];
+  /** The patterns of `interceptNextRequest` that no request has matched yet. */
+  readonly unmatchedPatterns: RegExp[] = [];
   stores!: AppStores;
   private readonly server: SyncServer | null;
   private interceptors: {pattern: RegExp; handler: RequestHandler}[] = [];
@@ -184,10 +158,15 @@ export class TestDevice {
   }
 
   interceptNextRequest(pattern: RegExp, handler: RequestHandler): void {
+    this.unmatchedPatterns.push(pattern);
     const stopIntercepting = this.interceptRequests(
       pattern,
       (...parameters) => {
         stopIntercepting();
+        this.unmatchedPatterns.splice(
+          this.unmatchedPatterns.indexOf(pattern),
+          1,
+        );
         return handler(...parameters);
       },
     );
@@ -316,14 +295,13 @@ export class TestDevice {
 
     const httpAdapter = createTestHttpAdapter(async request => {
       this.activeOperationCount--;
-      if (
-        !server ||
-        process.isKilled ||
-        !dependencies.networkMonitor.isConnected
-      ) {
-        throw new Error('no connection');
+      if (process.isKilled) {
+        throw new Error('the app is killed');
       }
       this.requests.push(request);
+      if (!server || !dependencies.networkMonitor.isConnected) {
+        throw new Error('no connection');
+      }
       const forwardRequest = () => server.sendRequest(request);
       const interceptor = this.interceptors.find(({pattern}) =>
         pattern.test(`${request.method} ${request.url}`),

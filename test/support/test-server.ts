@@ -20,7 +20,7 @@ export const TEST_ENVIRONMENT = {
   AUTH_RATE_LIMIT_PER_MINUTE: '100000000',
 };
 
-/** Replaces argon2id where a test signs in many times. */
+/** Replaces argon2id, whose cost would dominate tests that sign in many times. */
 export const fastPasswordHasher: PasswordHasher = {
   hashPassword: async password => hash('sha256', password),
   verifyPassword: async (passwordHash, password) =>
@@ -31,13 +31,13 @@ export interface TestServerOptions {
   /** Overrides settings; `undefined` restores a setting's production default. */
   environment?: Environment;
   getNowMs?: () => number;
-  /** Defaults to argon2id. */
+  /** Defaults to `fastPasswordHasher`. */
   passwordHasher?: PasswordHasher;
 }
 
 export interface TestServer {
-  /** Stays the same across `restart`. */
-  url: string;
+  /** Changes with each `restart`. */
+  readonly url: string;
   /** The current fastify instance, for `inject`. */
   readonly app: ApiServer;
   dataDirectory: string;
@@ -49,6 +49,8 @@ export interface TestServer {
     sql: string,
     ...parameters: unknown[]
   ): Row[];
+  /** Runs statements on a separate connection. */
+  executeSql(sql: string): void;
   restart(environment?: Environment): Promise<void>;
   /** Stops the server and the inbox, and removes the data directory. */
   stop(): Promise<void>;
@@ -75,16 +77,21 @@ export async function startTestServer({
         ...environment,
         ...overrides,
       }),
-      {...serverOptions, logStream: {write: line => logLines.push(line)}},
+      {
+        passwordHasher: fastPasswordHasher,
+        ...serverOptions,
+        logStream: {write: line => logLines.push(line)},
+      },
     );
   let app = await startApp().catch(async error => {
     await inbox.stop();
     throw error;
   });
-  const url = app.listeningOrigin;
 
   return {
-    url,
+    get url() {
+      return app.listeningOrigin;
+    },
     get app() {
       return app;
     },
@@ -100,9 +107,12 @@ export async function startTestServer({
         database.close();
       }
     },
+    executeSql(sql) {
+      openExistingDatabase(dataDirectory, {readonly: false}).exec(sql).close();
+    },
     async restart(overrides) {
       await app.close();
-      app = await startApp({PORT: new URL(url).port, ...overrides});
+      app = await startApp(overrides);
     },
     async stop() {
       app.server.closeAllConnections();

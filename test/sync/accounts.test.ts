@@ -1,5 +1,6 @@
 import {describe, expect, jest, test} from '@jest/globals';
-import {createErrorResponse, TEST_PASSWORD} from '../support/sync-server';
+import {TEST_PASSWORD} from '../server/api-client';
+import {createErrorResponse} from '../support/sync-server';
 import {loseRequest} from '../support/test-device';
 import {
   createDevice,
@@ -365,18 +366,25 @@ describe('account deletion', () => {
     ).toEqual([]);
   });
 
-  test('from another phone stops this one from uploading', async () => {
+  test('from another phone removes what this one sent, and stops it from uploading', async () => {
     const {device, email} = await createSignedInDevice();
-    const [id] = await saveOffline(device, 1);
+    const initialFileCount = server.countPhotoFiles();
+    const syncedId = await saveAndSync(device, {
+      photos: [await device.createPhoto()],
+    });
+    expect(server.countPhotoFiles()).toBe(initialFileCount + 1);
+    const [unsentId] = await saveOffline(device, 1);
     await (await createDevice(email)).session.deleteAccount();
     await device.setConnected(true);
     expect(device.session.account).toBeNull();
     expect(
       server.instance.queryDatabase(
-        'SELECT id FROM observations WHERE id = ?',
-        id,
+        'SELECT id FROM observations WHERE id IN (?, ?)',
+        syncedId,
+        unsentId,
       ),
     ).toEqual([]);
+    expect(server.countPhotoFiles()).toBe(initialFileCount);
   });
 
   test('that fails erases nothing', async () => {

@@ -2,7 +2,6 @@
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {OBSERVATION_TYPES} from '../../models/fields';
-import {pickSharedContent} from '../../models/record-fields';
 import {FORMAT_VERSION} from '../../services/document-storage-service';
 import {buildPayload} from '../support/observation-payloads';
 import {createErrorResponse, SyncServer} from '../support/sync-server';
@@ -28,18 +27,15 @@ async function populateDevice(server: SyncServer, device: TestDevice) {
 
   const email = await server.createAccount();
   server.instance.setRole(email, 'scientist');
-  await server.requestAsAccount(email, {
-    method: 'POST',
-    url: '/observations',
-    payload: buildPayload('live', {notes: 'From another phone'}),
-  });
+  const client = await server.getClient(email);
+  await client.sendRequest(
+    'POST',
+    '/observations',
+    buildPayload('live', {notes: 'From another phone'}),
+  );
   await device.signIn(email);
   for (const type of OBSERVATION_TYPES) {
-    await saveAndSync(
-      pickSharedContent(
-        buildPayload(type, {notes: 'Près du récif, Mo’orea 🐢'}),
-      ),
-    );
+    await saveAndSync({type, notes: 'Près du récif, Mo’orea 🐢'});
   }
   const editedId = await saveAndSync({photos: [await device.createPhoto()]});
   const deletedIds = [await saveAndSync(), await saveAndSync()] as const;

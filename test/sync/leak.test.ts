@@ -4,8 +4,8 @@ import sharp from 'sharp';
 import {OBSERVATION_TYPES} from '../../models/fields';
 import {computeKeyFingerprint} from '../../services/encryption-service';
 import {importPhoto} from '../../services/photo-import-service';
-import {readAllBytes} from '../server/data-files';
-import {decryptLocation, getLocationKeys} from '../support/location-keys';
+import {listTableValues, readAllBytes} from '../server/data-files';
+import {decryptLocation, TEST_PUBLIC_KEY_PEM} from '../support/location-keys';
 import {buildPayload} from '../support/observation-payloads';
 import {createPhotoFixture} from '../support/photo-fixtures';
 import {createDevice, editAndSync, saveAndSync, server} from './sync-harness';
@@ -16,12 +16,6 @@ const POSITIONS = [
   {latitude: -17.01734, longitude: -149.06213},
 ];
 const UNSENT_POSITION = {latitude: -17.96142, longitude: -149.33471};
-const DATASET_TABLES = [
-  'owners',
-  'observations',
-  'observation_documents',
-  'photos',
-];
 
 let device;
 let email;
@@ -72,8 +66,7 @@ beforeAll(async () => {
   email = await server.createAccount();
   server.instance.setRole(email, 'scientist');
   device = await createDevice(email);
-  const {config, fileSystem, imageResizer} = device.dependencies;
-  config.locationPublicKeyPem = getLocationKeys().publicKeyPem;
+  const {fileSystem, imageResizer} = device.dependencies;
   // Like the native resizer, and unlike the default fake, this encodes pixels only.
   imageResizer.resizeImage = async uri => {
     const {data, info} = await sharp(fileSystem.readFile(uri)).toBuffer({
@@ -167,13 +160,7 @@ test('two positions in one cell give the same plaintext', () => {
 
 test('no table, log line or response joins a record to an account', () => {
   const {queryDatabase, logLines} = server.instance;
-  const dumpTables = isDataset =>
-    queryDatabase("SELECT name FROM sqlite_schema WHERE type = 'table'")
-      .filter(({name}) => DATASET_TABLES.includes(name) === isDataset)
-      .flatMap(({name}) => queryDatabase(`SELECT * FROM ${name}`))
-      .flatMap(Object.values)
-      .map(value => (Buffer.isBuffer(value) ? value.toString('hex') : value))
-      .join();
+  const {accountValues, datasetValues} = listTableValues(server.instance);
   const accountKeys = [
     email,
     device.session.account.user.id,
@@ -185,10 +172,10 @@ test('no table, log line or response joins a record to an account', () => {
   const datasetKeys = [ownerId, ...device.listObservationIds()];
   const findKeys = (text, keys) => keys.filter(key => text.includes(key));
 
-  expect(findKeys(dumpTables(true), datasetKeys)).toHaveLength(13);
-  expect(findKeys(dumpTables(false), accountKeys)).toContain(email);
-  expect(findKeys(dumpTables(true), accountKeys)).toEqual([]);
-  expect(findKeys(dumpTables(false), datasetKeys)).toEqual([]);
+  expect(findKeys(datasetValues.join(), datasetKeys)).toHaveLength(13);
+  expect(findKeys(accountValues.join(), accountKeys)).toContain(email);
+  expect(findKeys(datasetValues.join(), accountKeys)).toEqual([]);
+  expect(findKeys(accountValues.join(), datasetKeys)).toEqual([]);
   expect(findKeys(logLines.join(), [...accountKeys, ...datasetKeys])).toEqual(
     [],
   );
@@ -208,7 +195,7 @@ test('the private key recovers each position, bound to its record', async () => 
 });
 
 test("the key's fingerprint is the start of the SHA-256 digest of its DER encoding", async () => {
-  const der = createPublicKey(getLocationKeys().publicKeyPem).export({
+  const der = createPublicKey(TEST_PUBLIC_KEY_PEM).export({
     type: 'spki',
     format: 'der',
   });

@@ -1,8 +1,9 @@
 import {describe, expect, test} from '@jest/globals';
 import {MAX_FIELD_VERSION_COUNT} from '../../models/field-versions';
+import {LIVE_DETAILS} from '../support/observation-inputs';
 import {buildPayload} from '../support/observation-payloads';
 import {createErrorResponse} from '../support/sync-server';
-import {LIVE_DETAILS, loseRequest, loseResponse} from '../support/test-device';
+import {loseRequest, loseResponse} from '../support/test-device';
 import {
   createDevice,
   createSignedInDevice,
@@ -26,15 +27,10 @@ async function createTwoDevices() {
 describe('a new phone', () => {
   test('gets all 200 records after a cut download, and sends no DELETE', async () => {
     const email = await server.createAccount();
-    await Promise.all(
-      Array.from({length: 200}, () =>
-        server.requestAsAccount(email, {
-          method: 'POST',
-          url: '/observations',
-          payload: buildPayload(),
-        }),
-      ),
-    );
+    const client = await server.getClient(email);
+    for (let count = 0; count < 200; count++) {
+      await client.sendRequest('POST', '/observations', buildPayload());
+    }
     const device = await createDevice();
     device.interceptNextRequest(/cursor=/, loseRequest);
     await device.signIn(email);
@@ -174,11 +170,12 @@ describe('two phones', () => {
   test('an edit by an API client that sends no field versions is kept', async () => {
     const {first, email, id} = await createTwoDevices();
     await editAndSync(first, id, {notes: 'from the app'});
-    await server.requestAsAccount(email, {
-      method: 'PUT',
-      url: `/observations/${id}`,
-      payload: buildPayload('live', {id, notes: 'from a script'}),
-    });
+    const client = await server.getClient(email);
+    await client.sendRequest(
+      'PUT',
+      `/observations/${id}`,
+      buildPayload('live', {id, notes: 'from a script'}),
+    );
     await first.sync.syncNow();
     expect(first.getObservation(id)).toMatchObject({
       notes: 'from a script',

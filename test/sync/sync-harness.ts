@@ -1,4 +1,4 @@
-import {afterAll, afterEach, beforeAll} from '@jest/globals';
+import {afterAll, afterEach, beforeAll, expect} from '@jest/globals';
 import {SyncServer} from '../support/sync-server';
 import {TestDevice} from '../support/test-device';
 
@@ -9,7 +9,13 @@ const devices: TestDevice[] = [];
 beforeAll(async () => {
   server = await SyncServer.start();
 });
-afterEach(() => devices.splice(0).forEach(device => device.killApp()));
+afterEach(() => {
+  devices.forEach(device => device.killApp());
+  // A test whose injected fault never occurred has not tested it.
+  expect(devices.splice(0).flatMap(device => device.unmatchedPatterns)).toEqual(
+    [],
+  );
+});
 afterAll(() => server.stop());
 
 /** Launches a new installation, signed in as `email` if one is given. */

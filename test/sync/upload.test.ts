@@ -1,7 +1,9 @@
 import {describe, expect, test} from '@jest/globals';
+import {DAY_MS} from '../../server/time';
+import {LIVE_DETAILS} from '../support/observation-inputs';
 import {buildPayload} from '../support/observation-payloads';
 import {createErrorResponse, createHtmlResponse} from '../support/sync-server';
-import {LIVE_DETAILS, loseRequest, loseResponse} from '../support/test-device';
+import {loseRequest, loseResponse} from '../support/test-device';
 import {
   createSignedInDevice,
   editAndSync,
@@ -14,7 +16,6 @@ import {
 } from './sync-harness';
 
 const POST_RECORD = /^POST \/observations/;
-const DAY_MS = 86_400_000;
 
 describe('the queue', () => {
   test('makes no attempt offline, then uploads oldest first with one request per record', async () => {
@@ -186,7 +187,15 @@ describe('deletion', () => {
       [...device.dependencies.keyValueStorage.entries.values()].join(),
     ).not.toMatch(/private note|17\.5388/);
     device.interceptNextRequest(/^DELETE/, loseRequest);
+    let listResponse;
+    device.interceptNextRequest(
+      /^GET \/observations/,
+      async forwardRequest => (listResponse = await forwardRequest()),
+    );
     await device.setConnected(true);
+    expect(JSON.parse(listResponse.body).items).toMatchObject([
+      {id, deleted: false},
+    ]);
     expect(await listServerIds(email)).toEqual([id]);
     expect(device.observations).toMatchObject({
       observationList: [],
@@ -323,7 +332,7 @@ describe('retries', () => {
     'a captive portal that answers %d neither syncs, signs out nor deletes',
     async status => {
       const {device, email} = await createSignedInDevice();
-      const leavePortal = device.interceptRequests(/./, async () =>
+      const stopIntercepting = device.interceptRequests(/./, async () =>
         createHtmlResponse(status),
       );
       const id = await saveAndSync(device);
@@ -334,7 +343,7 @@ describe('retries', () => {
       await expect(device.session.deleteAccount()).rejects.toMatchObject({
         code: 'unexpected_response',
       });
-      leavePortal();
+      stopIntercepting();
       await device.advanceTime(30_000);
       expect(await listServerIds(email)).toEqual([id]);
     },

@@ -21,7 +21,8 @@ test.each([
 
 test('formatTime appends the UTC offset only when it differs from the device offset', () => {
   const {formatTime} = getFormatters('en');
-  expect(formatTime(TIMESTAMP)).toBe('20:55 -09:30');
+  // No time zone has this offset, so it differs from that of any machine.
+  expect(formatTime('2026-10-17T20:55:00-08:30')).toBe('20:55 -08:30');
   expect(formatTime(moment('2026-10-17T20:55').format())).toBe('20:55');
 });
 

@@ -11,17 +11,11 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {createBackup, restoreBackup} from '../../../server/backup/backups';
 import {getDatabasePath, getPhotoPath} from '../../../server/data-directory';
-import {fastPasswordHasher, startTestServer} from '../../support/test-server';
-import {ApiClient, createJpeg, TEST_PASSWORD} from '../api-client';
-import {listPhotoFileKeys, readAllBytes} from '../data-files';
+import {startTestServer} from '../../support/test-server';
+import {ApiClient, createJpeg, logInUser} from '../api-client';
+import {getFileMode, listPhotoFileKeys, readAllBytes} from '../data-files';
 import {runCli} from '../server-process';
-import {
-  executeSql,
-  getFileMode,
-  resolvePath,
-  server,
-  user,
-} from './command-harness';
+import {resolvePath, server, user} from './command-harness';
 
 let backupDirectory;
 let restoredDirectory;
@@ -37,15 +31,9 @@ afterEach(() => restoredServer?.stop());
 
 async function signInToRestoredServer() {
   restoredServer = await startTestServer({
-    passwordHasher: fastPasswordHasher,
     environment: {DATA_DIR: restoredDirectory},
   });
-  const {body} = await new ApiClient(restoredServer).sendRequest(
-    'POST',
-    '/auth/login',
-    {email: user.email, password: TEST_PASSWORD},
-  );
-  return new ApiClient(restoredServer, body.token);
+  return logInUser(restoredServer, user.email);
 }
 
 test('the commands restore accounts, records and photos, and revoke every token', async () => {
@@ -92,7 +80,7 @@ test('a photo deleted after the snapshot is not referenced, and can be uploaded 
   const expectedUsage = server.queryDatabase(usageSql);
 
   const backupPromise = createBackup(server.dataDirectory, backupDirectory);
-  executeSql('DELETE FROM observations');
+  server.executeSql('DELETE FROM observations');
   rmSync(getPhotoPath(server.dataDirectory, remoteKey));
 
   expect(await backupPromise).toEqual({

@@ -1,19 +1,17 @@
 import {randomUUID} from 'node:crypto';
-import {readFileSync, rmSync, statSync, writeFileSync} from 'node:fs';
+import {readFileSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {afterEach, beforeEach, expect} from '@jest/globals';
 import Papa from 'papaparse';
-import {openExistingDatabase} from '../../../server/database/open-database';
 import {exportCsv} from '../../../server/export/export-csv';
+import {encryptLocation, TEST_PRIVATE_KEY} from '../../support/location-keys';
 import {buildPayload} from '../../support/observation-payloads';
 import {
   createTemporaryDirectory,
-  fastPasswordHasher,
   startTestServer,
   type TestServer,
 } from '../../support/test-server';
 import {signUpUser, type TestUser} from '../api-client';
-import {encryptPosition, TEST_KEY} from './test-keys';
 
 export const TEST_POSITION = {latitude: -17.538812, longitude: -149.829534};
 
@@ -24,7 +22,7 @@ export let directory: string;
 
 beforeEach(async () => {
   directory = createTemporaryDirectory();
-  server = await startTestServer({passwordHasher: fastPasswordHasher});
+  server = await startTestServer();
   user = await signUpUser(server);
   server.setRole(user.email, 'scientist');
 });
@@ -46,12 +44,8 @@ export function writeInputFile(name: string, content: string | Buffer) {
 export function writePrivateKey(options = {}) {
   return writeInputFile(
     'private.pem',
-    TEST_KEY.export({type: 'pkcs8', format: 'pem', ...options}),
+    TEST_PRIVATE_KEY.export({type: 'pkcs8', format: 'pem', ...options}),
   );
-}
-
-export function getFileMode(filePath: string) {
-  return statSync(filePath).mode.toString(8).slice(-3);
 }
 
 export function parseTable(text: string, delimiter = ',') {
@@ -66,7 +60,7 @@ export function readCsvRows(filePath: string) {
   return parseTable(readFileSync(filePath, 'utf8'));
 }
 
-/** Stores an observation through the API, with `position` encrypted for `TEST_KEY`. */
+/** Stores an observation through the API, with `position` encrypted for `TEST_PRIVATE_KEY`. */
 export async function postObservation(
   type,
   {position = TEST_POSITION, ...overrides} = {},
@@ -74,7 +68,7 @@ export async function postObservation(
   const id = randomUUID();
   const payload = buildPayload(type, {
     id,
-    locEncrypted: encryptPosition(id, position),
+    locEncrypted: encryptLocation(id, position),
     ...overrides,
   });
   const {body} = await user.sendRequest('POST', '/observations', payload);
@@ -92,15 +86,9 @@ export async function exportDataset(options = {}) {
   return {...result, outputPath, rows: readCsvRows(outputPath)};
 }
 
-export function executeSql(sql: string) {
-  openExistingDatabase(server.dataDirectory, {readonly: false})
-    .exec(sql)
-    .close();
-}
-
 /** Adds `copyCount` copies of the first observation, faster than the API can. */
 export function duplicateFirstObservation(copyCount: number) {
-  executeSql(`
+  server.executeSql(`
     WITH RECURSIVE copies(number) AS (
       SELECT 1001 UNION ALL SELECT number + 1 FROM copies LIMIT ${copyCount})
     INSERT INTO observation_documents

@@ -1,13 +1,7 @@
-import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {readdirSync, watch} from 'node:fs';
+import {readdirSync} from 'node:fs';
+import {pathToFileURL} from 'node:url';
 import {runCli} from '../server-process';
-import {
-  directory,
-  duplicateFirstObservation,
-  postObservation,
-  server,
-} from './command-harness';
+import {directory, postObservation, server} from './command-harness';
 
 /** The variables that `npm run cli` sets when it is started in `directory`. */
 function buildEnvironment() {
@@ -50,22 +44,11 @@ test.each([
   'create-backup --output-directory backup',
 ])('SIGINT during "%s" leaves no partial output', async commandLine => {
   await postObservation('live');
-  duplicateFirstObservation(50_000);
-  const watcher = watch(directory);
-  const child = spawn(
-    process.execPath,
-    [
-      '--import',
-      'tsx',
-      require.resolve('../../../server/cli'),
-      ...commandLine.split(' '),
-    ],
-    {cwd: __dirname, env: buildEnvironment()},
-  );
-  watcher.once('change', () => child.kill('SIGINT'));
 
-  const [status] = await once(child, 'close');
-  watcher.close();
+  const {status} = runCli(commandLine.split(' '), {
+    ...buildEnvironment(),
+    NODE_OPTIONS: `--import ${pathToFileURL(require.resolve('./interrupt-on-output.js'))}`,
+  });
 
   expect(status).toBe(130);
   expect(readdirSync(directory)).toEqual([]);

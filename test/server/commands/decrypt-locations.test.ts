@@ -2,14 +2,15 @@ import {generateKeyPairSync, randomUUID} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {decryptLocations} from '../../../server/decryption/decrypt-locations';
 import {
-  getLocationKeys,
+  encryptLocation,
+  encryptText,
   TEST_PUBLIC_KEY_PEM,
 } from '../../support/location-keys';
+import {getFileMode} from '../data-files';
 import {runCli} from '../server-process';
 import {
   directory,
   exportDataset,
-  getFileMode,
   postObservation,
   readCsvRows,
   resolvePath,
@@ -17,9 +18,9 @@ import {
   writeInputFile,
   writePrivateKey,
 } from './command-harness';
-import {encryptPosition, encryptText} from './test-keys';
 
 const POSITION_CELLS = {latitude: '-17.538812', longitude: '-149.829534'};
+const OTHER_KEY = generateKeyPairSync('rsa', {modulusLength: 3072}).privateKey;
 
 async function decryptFile(inputPath, options = {}) {
   const outputPath = resolvePath('positions');
@@ -55,7 +56,7 @@ test('adds positions to an export, also for a ciphertext that starts with a plus
   const id = randomUUID();
   let locEncrypted = '';
   while (!locEncrypted.startsWith('+')) {
-    locEncrypted = encryptPosition(id, TEST_POSITION);
+    locEncrypted = encryptLocation(id, TEST_POSITION);
   }
   await postObservation('nest', {id, locEncrypted, notes: '=1+1'});
   await postObservation('live', {
@@ -79,22 +80,24 @@ test('adds positions to an export, also for a ciphertext that starts with a plus
 });
 
 test('keeps the order of rows across threads and several keys', () => {
-  const {publicKeyPem, privateKeyPem} = getLocationKeys();
   const latitudes = Array.from({length: 400}, (_, index) => index / 7);
   const inputPath = writeInputRows(
     latitudes.map((latitude, index) => [
       index,
-      encryptPosition(
+      encryptLocation(
         String(index),
         {latitude, longitude: 0},
-        index % 50 < 25 ? publicKeyPem : undefined,
+        index % 50 < 25 ? OTHER_KEY : undefined,
       ),
     ]),
   );
 
   const {status} = runDecryption(inputPath, 'positions.csv', [
     writePrivateKey(),
-    writeInputFile('second.pem', privateKeyPem),
+    writeInputFile(
+      'second.pem',
+      OTHER_KEY.export({type: 'pkcs8', format: 'pem'}),
+    ),
   ]);
 
   expect(status).toBe(0);
@@ -104,14 +107,14 @@ test('keeps the order of rows across threads and several keys', () => {
 });
 
 test('names each bad row, keeps it without a position, and exits with status 2', () => {
-  const ciphertext = encryptPosition('a', TEST_POSITION);
+  const ciphertext = encryptLocation('a', TEST_POSITION);
   const inputPath = writeInputRows([
     ['A', ciphertext],
     ['b', ciphertext],
     [],
     ['c', ciphertext.slice(0, 255)],
-    ['d', encryptPosition('d', TEST_POSITION, TEST_PUBLIC_KEY_PEM)],
-    ['e', encryptPosition('e', {latitude: 91, longitude: 0})],
+    ['d', encryptLocation('d', TEST_POSITION, OTHER_KEY)],
+    ['e', encryptLocation('e', {latitude: 91, longitude: 0})],
     ['f', encryptText('-17.538812, -149.829534')],
   ]);
 
@@ -144,7 +147,7 @@ test('names each bad row, keeps it without a position, and exits with status 2',
 });
 
 test('GeoJSON has the longitude first and every cell as unescaped text', async () => {
-  const locEncrypted = encryptPosition('a', TEST_POSITION);
+  const locEncrypted = encryptLocation('a', TEST_POSITION);
   const inputPath = writeInputRows(
     [`a;${locEncrypted};'=1+1;0042;85,5`],
     'id;locEncrypted;notes;notes;',
@@ -175,7 +178,7 @@ test('reads a passphrase from the environment', () => {
     writePrivateKey({cipher: 'aes-256-cbc', passphrase: 'te hōnu'}),
   ];
   const inputPath = writeInputRows([
-    ['a', encryptPosition('a', TEST_POSITION)],
+    ['a', encryptLocation('a', TEST_POSITION)],
   ]);
   const runWithPassphrase = PRIVATE_KEY_PASSPHRASE =>
     runDecryption(inputPath, 'positions.csv', keyPaths, {

@@ -7,7 +7,6 @@ import {exportArchive} from '../../../server/export/darwin-core/export-archive';
 import {
   directory,
   duplicateFirstObservation,
-  executeSql,
   parseTable,
   postObservation,
   resolvePath,
@@ -246,7 +245,7 @@ test('names each invalid metadata key', async () => {
 
 test('leaves no file when a record cannot be read', async () => {
   await postObservation('live');
-  executeSql("UPDATE observation_documents SET json = '{'");
+  server.executeSql("UPDATE observation_documents SET json = '{'");
 
   await expect(readArchive()).rejects.toThrow('JSON');
   expect(readdirSync(directory)).toEqual(['metadata.json']);

@@ -8,13 +8,12 @@ import {
   formatCsvRows,
   unescapeFormula,
 } from '../../../server/export/csv-format';
+import {getFileMode} from '../data-files';
 import {runCli} from '../server-process';
 import {
   directory,
   duplicateFirstObservation,
-  executeSql,
   exportDataset,
-  getFileMode,
   parseTable,
   postObservation,
   readCsvRows,
@@ -159,7 +158,7 @@ test('omits deleted records, and those of an account whose deletion is in progre
   await user.sendRequest('DELETE', `/observations/${deletedRecord.id}`);
   expect((await exportDataset()).rows).toMatchObject([{id}]);
 
-  executeSql('UPDATE owners SET deleted = 1');
+  server.executeSql('UPDATE owners SET deleted = 1');
   expect((await exportDataset()).rows).toEqual([]);
 });
 
@@ -168,7 +167,7 @@ test('reads one snapshot while another connection commits', async () => {
   duplicateFirstObservation(249);
 
   const exportPromise = exportDataset();
-  executeSql('DELETE FROM observations WHERE row_id > 120');
+  server.executeSql('DELETE FROM observations WHERE row_id > 120');
 
   expect(new Set((await exportPromise).rows.map(({id}) => id)).size).toBe(250);
   expect((await exportDataset()).rowCount).toBe(120);

@@ -25,7 +25,8 @@ async function assertServerContent(
   {server, expectedRecordsById}: SimulationContext,
   email: string,
 ): Promise<void> {
-  const storedObservations = await server.listObservations(email);
+  const client = await server.getClient(email);
+  const storedObservations = await client.listObservations();
   const expectedIds = [...expectedRecordsById]
     .filter(([, record]) => record.ownerEmail === email && !record.isDeleted)
     .map(([id]) => id);
@@ -47,10 +48,11 @@ async function assertServerContent(
     assertEqual(regionCode, computeRegionCode(location), 'regionCode');
     for (const photo of photos) {
       assert(photo.remoteKey, `photo ${photo.id} was never uploaded`);
-      const response = await server.requestAsAccount(email, {
-        url: `/photos/${photo.remoteKey}`,
-      });
-      const {width} = await sharp(response.rawPayload).metadata();
+      const {content} = await client.sendRequest(
+        'GET',
+        `/photos/${photo.remoteKey}`,
+      );
+      const {width} = await sharp(content).metadata();
       assertEqual(width, photo.width, `the width of photo ${photo.id}`);
     }
   }

@@ -5,7 +5,7 @@ import type {
   ObservationContent,
   PhotoReference,
 } from '../../../models/observation';
-import {LIVE_DETAILS} from '../../support/test-device';
+import {LIVE_DETAILS} from '../../support/observation-inputs';
 import {EDITABLE_FIELDS, type EditableField} from './steps';
 
 /** The position that goes with `locAccuracyM`, which every device can read. */

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import {MAX_PHOTO_COUNT} from '../../../models/limits';
 import type {LocalObservation} from '../../../models/local-observation';
+import {TEST_PASSWORD} from '../../server/api-client';
 import {createFakeDependencies} from '../../support/fake-dependencies';
-import {getLocationKeys} from '../../support/location-keys';
-import {type SyncServer, TEST_PASSWORD} from '../../support/sync-server';
-import {createObservationInput, TestDevice} from '../../support/test-device';
+import {createObservationInput} from '../../support/observation-inputs';
+import {type SyncServer} from '../../support/sync-server';
+import {TestDevice} from '../../support/test-device';
 import {createEdit, ExpectedRecord, readEditNumber} from './expected-record';
 import {SimulatedLink} from './simulated-link';
 import {type Action, EDITABLE_FIELDS, type NetworkFault} from './steps';
@@ -28,7 +29,6 @@ export class SimulatedDevice extends TestDevice {
 
   constructor(context: SimulationContext, index: number) {
     const dependencies = createFakeDependencies();
-    dependencies.config.locationPublicKeyPem = getLocationKeys().publicKeyPem;
     dependencies.crypto.randomUUID = context.generateId;
     super(context.server, dependencies);
     this.context = context;
