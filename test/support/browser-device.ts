@@ -48,7 +48,7 @@ export async function openBrowserDevice(
   await context.addInitScript(
     ([key, value]) =>
       localStorage.setItem(key, localStorage.getItem(key) ?? value),
-    [DEVICE_CONTROLS_KEY, serializeControls(controls)],
+    [DEVICE_CONTROLS_KEY, serializeControls(controls)] as const,
   );
   if (options.time !== undefined) {
     await context.clock.install({time: options.time});
@@ -88,7 +88,7 @@ export async function openBrowserDevice(
       [
         DEVICE_CONTROLS_KEY,
         serializeControls(Object.assign(controls, changes)),
-      ],
+      ] as const,
     );
   }
 

@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import axios from 'axios';
 import {createSeason} from '../../dev/seed/season';
 import {seedAccount} from '../../dev/seed/seed-account';

@@ -1,0 +1,3 @@
+declare function buildBrowserApp(): Promise<void>;
+
+export = buildBrowserApp;
