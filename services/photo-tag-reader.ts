@@ -1,4 +1,15 @@
-import {parse} from 'exifr';
+// exifr's documented custom bundle: each import registers a parser or a dictionary.
+import {parse} from 'exifr/src/core.mjs';
+import 'exifr/src/dicts/tiff-exif-keys.mjs';
+import 'exifr/src/dicts/tiff-gps-keys.mjs';
+import 'exifr/src/dicts/tiff-ifd0-keys.mjs';
+import 'exifr/src/dicts/tiff-interop-keys.mjs';
+import 'exifr/src/file-parsers/heif.mjs';
+import 'exifr/src/file-parsers/jpeg.mjs';
+import 'exifr/src/file-parsers/png.mjs';
+import 'exifr/src/file-parsers/tiff.mjs';
+import 'exifr/src/segment-parsers/tiff-exif.mjs';
+import 'exifr/src/segment-parsers/xmp.mjs';
 
 /** Tag values by exifr's names. They come from an untrusted file and can have any type. */
 export type ExifTags = Record<string, unknown>;
@@ -20,6 +31,7 @@ const EXIF_OPTIONS = {
   // Revived dates are in the device's zone, and a zeroed date becomes 1899.
   reviveValues: false,
   translateValues: false,
+  ihdr: false,
 };
 // exifr's XMP parser takes quadratic time on unclosed tags, so the packet stays text.
 const XMP_OPTIONS = {tiff: false, ihdr: false, xmp: {parse: false}};

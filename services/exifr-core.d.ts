@@ -1,0 +1,3 @@
+declare module 'exifr/src/core.mjs' {
+  export {parse} from 'exifr';
+}
