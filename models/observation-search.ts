@@ -38,7 +38,7 @@ function normalizeText(text: string): string {
 }
 
 /** Text fields lose their spaces, so that `pf2041` finds the tag `PF 2041`. */
-const getFreeText = memoizeByIdentity(
+export const getFreeText = memoizeByIdentity(
   ({type, notes, details}: ObservationContent) => {
     let text = notes;
     for (const field of getFields(type)) {
@@ -56,30 +56,24 @@ function createTermPredicate(term: string, labels: SearchLabels): Predicate {
     normalizeText(label)
       .split(WORD_SEPARATOR)
       .some(word => word.startsWith(term));
-  const predicates: Predicate[] = [];
-
-  for (const speciesCode of SPECIES_CODES) {
-    if (matchesLabel(labels.getSpeciesLabel(speciesCode))) {
-      predicates.push(observation => observation.speciesCode === speciesCode);
-    }
-  }
-  for (const type of OBSERVATION_TYPES) {
-    if (matchesLabel(labels.getTypeLabel(type))) {
-      predicates.push(observation => observation.type === type);
-    }
-    for (const field of getFields(type)) {
-      for (const option of 'options' in field ? field.options : []) {
-        if (matchesLabel(labels.getOptionLabel(field.name, option))) {
-          predicates.push(({details}) => {
-            const value = getDetailValue(details, field);
-            return Array.isArray(value)
-              ? value.includes(option)
-              : value === option;
-          });
-        }
-      }
-    }
-  }
+  const speciesCodes = SPECIES_CODES.filter(speciesCode =>
+    matchesLabel(labels.getSpeciesLabel(speciesCode)),
+  );
+  const types = OBSERVATION_TYPES.filter(type =>
+    matchesLabel(labels.getTypeLabel(type)),
+  );
+  const optionsByType = new Map(
+    OBSERVATION_TYPES.map(type => [
+      type,
+      getFields(type).flatMap(field =>
+        ('options' in field ? field.options : [])
+          .filter(option =>
+            matchesLabel(labels.getOptionLabel(field.name, option)),
+          )
+          .map(option => ({field, option})),
+      ),
+    ]),
+  );
   // In an ISO 8601 timestamp only the year, month and day have these delimiters.
   const dateFragments = [
     ...(/^\d{4}$/.test(term) ? [`${term}-`] : []),
@@ -88,12 +82,26 @@ function createTermPredicate(term: string, labels: SearchLabels): Predicate {
     ),
     ...(/^[1-9]\d?$/.test(term) ? [`-${term.padStart(2, '0')}T`] : []),
   ];
-  for (const fragment of dateFragments) {
-    predicates.push(({observedAt}) => observedAt.includes(fragment));
-  }
-  predicates.push(observation => getFreeText(observation).includes(term));
 
-  return observation => predicates.some(predicate => predicate(observation));
+  // Loops, because on Hermes a callback for each candidate doubles the time of a scan.
+  return observation => {
+    const {speciesCode, type, details, observedAt} = observation;
+    if (speciesCodes.includes(speciesCode) || types.includes(type)) {
+      return true;
+    }
+    for (const {field, option} of optionsByType.get(type) ?? []) {
+      const value = getDetailValue(details, field);
+      if (Array.isArray(value) ? value.includes(option) : value === option) {
+        return true;
+      }
+    }
+    for (const fragment of dateFragments) {
+      if (observedAt.includes(fragment)) {
+        return true;
+      }
+    }
+    return getFreeText(observation).includes(term);
+  };
 }
 
 /**

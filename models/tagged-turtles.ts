@@ -29,7 +29,7 @@ export interface Growth {
 const DAYS_PER_YEAR = 365.25;
 const MIN_GROWTH_RATE_PERIOD_DAYS = 180;
 
-const getSightingTags = memoizeByIdentity((sighting: Sighting) =>
+export const getSightingTags = memoizeByIdentity((sighting: Sighting) =>
   parseTags(sighting.details.tagId ?? ''),
 );
 

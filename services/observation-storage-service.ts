@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import {z} from 'zod';
 import {AppError} from '../models/app-error';
 import {
   type DeviceRecord,
@@ -24,13 +25,18 @@ export interface RecordChange {
   current: DeviceRecord | null;
 }
 
+/** `load` reads records that were already stored. */
+type ChangeSource = 'load' | 'write';
+
+type RecordListener = (changes: RecordChange[], source: ChangeSource) => void;
+
 /** Pairs an id with its new record, or with null to remove it. */
 export type RecordUpdate = [id: string, record: DeviceRecord | null];
 
 const KEY_PREFIX = 'observation:';
 const SEQUENCE_DIGIT_COUNT = 9;
 const FIRST_BATCH_SIZE = 30;
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 /** Keys sort by sequence number, and identify a record whose value is unreadable. */
 function formatKey({sequenceNumber, id}: DeviceRecord): string {
@@ -66,7 +72,7 @@ export class ObservationStorage {
   private readonly recordsById = new Map<string, DeviceRecord>();
   private readonly pendingRecordsById = new Map<string, DeviceRecord>();
   private readonly referenceCountsByPhotoId = new Map<string, number>();
-  private readonly listeners: ((changes: RecordChange[]) => void)[] = [];
+  private readonly listeners: RecordListener[] = [];
   private readonly enqueueTask = createTaskQueue();
   /** Oldest first. */
   private readonly unloadedKeys: string[];
@@ -87,23 +93,26 @@ export class ObservationStorage {
   }
 
   loadNewestRecords(): Promise<void> {
-    return this.loadBatch(FIRST_BATCH_SIZE);
+    return this.loadBatch(FIRST_BATCH_SIZE, deviceRecordSchema);
   }
 
   /** Loads the older records once, yielding to the UI before each batch. Never rejects. */
   loadAllRecords(): Promise<void> {
     this.loadPromise ??= (async () => {
+      let compiledSchema: typeof deviceRecordSchema | undefined;
       while (this.isLoading) {
         await new Promise<void>(resolve => {
           this.dependencies.clock.startTimer(resolve, 0);
         });
-        await this.loadBatch(BATCH_SIZE);
+        // Compiling costs more than it saves on the batch that launch waits for.
+        compiledSchema ??= z.compile(deviceRecordSchema);
+        await this.loadBatch(BATCH_SIZE, compiledSchema);
       }
     })();
     return this.loadPromise;
   }
 
-  addListener(listener: (changes: RecordChange[]) => void): void {
+  addListener(listener: RecordListener): void {
     this.listeners.push(listener);
   }
 
@@ -151,11 +160,17 @@ export class ObservationStorage {
             writtenRecords.map(record => [formatKey(record), record]),
           ),
         );
-        this.publishUpdates(writtenRecords.map(record => [record.id, record]));
+        this.publishUpdates(
+          writtenRecords.map(record => [record.id, record]),
+          'write',
+        );
       }
       if (removedRecords.length > 0) {
         await removeDocuments(keyValueStorage, removedRecords.map(formatKey));
-        this.publishUpdates(removedRecords.map(record => [record.id, null]));
+        this.publishUpdates(
+          removedRecords.map(record => [record.id, null]),
+          'write',
+        );
       }
     });
   }
@@ -183,18 +198,24 @@ export class ObservationStorage {
     );
   }
 
-  private async loadBatch(batchSize: number): Promise<void> {
+  private async loadBatch(
+    batchSize: number,
+    schema: z.ZodType<DeviceRecord>,
+  ): Promise<void> {
     const {documents, unreadableKeys} = await readDocuments(
       this.dependencies.keyValueStorage,
       this.unloadedKeys.slice(-batchSize),
-      deviceRecordSchema,
+      schema,
     );
     this.unloadedKeys.splice(-batchSize);
     unreadableKeys.forEach(key => this.unreadableIds.add(parseKey(key).id));
-    this.publishUpdates(documents.map(record => [record.id, record]));
+    this.publishUpdates(
+      documents.map(record => [record.id, record]),
+      'load',
+    );
   }
 
-  private publishUpdates(updates: RecordUpdate[]): void {
+  private publishUpdates(updates: RecordUpdate[], source: ChangeSource): void {
     const changes = updates.map(([id, current]) => {
       const previous = this.getRecord(id);
       if (current) {
@@ -211,7 +232,7 @@ export class ObservationStorage {
       this.countPhotoReferences(current, 1);
       return {id, previous, current};
     });
-    this.listeners.forEach(listener => listener(changes));
+    this.listeners.forEach(listener => listener(changes, source));
   }
 
   private countPhotoReferences(

@@ -9,7 +9,8 @@ import type {
   LocalObservation,
   LoggedObservation,
 } from '../models/local-observation';
-import {pickSharedContent} from '../models/record-fields';
+import {getFreeText} from '../models/observation-search';
+import {getSightingTags} from '../models/tagged-turtles';
 import type {RecordChange} from '../services/observation-storage-service';
 import {updateSortedList} from './observation-list';
 import type {ObservationsState} from './store-types';
@@ -45,13 +46,18 @@ function convertRecord({
   sequenceNumber,
   content,
 }: ActiveRecord): LoggedObservation {
-  return {
-    ...pickSharedContent(content),
-    id,
-    sequenceNumber,
-    location: content.location,
-    regionCode: content.regionCode,
-  };
+  // Without the ciphertext, an upload leaves the item unchanged.
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars
+  const {locEncrypted, ...values} = content;
+  return Object.assign(values, {id, sequenceNumber});
+}
+
+/** Otherwise the first search, or the statistics, would parse every record's text at once. */
+function warmTextCaches(item: LoggedObservation): void {
+  getFreeText(item);
+  if (item.type === 'live' && item.details.tagId) {
+    getSightingTags(item);
+  }
 }
 
 /** One user's view of the device's records, updated incrementally. */
@@ -127,6 +133,7 @@ export class ObservationIndex {
       syncState: getSyncState(record, isUploading),
       syncFailure: record.failure,
     };
+    warmTextCaches(item);
     this.listItemsById.set(record.id, item);
     if (!isEqual(observation, this.observationsById.get(record.id))) {
       this.observationsById.set(record.id, observation);

@@ -8,12 +8,16 @@ import {type IndexSnapshot, ObservationIndex} from './observation-index';
 import type {ObservationsState} from './store-types';
 import type {SyncController} from './sync-store';
 
+/** Screens scan the whole list on each update, so loading updates them only this often. */
+const LOADING_UPDATE_INTERVAL_MS = 500;
+
 export function createObservationsStore(
   dependencies: ServiceDependencies,
   deviceData: DeviceData,
   sessions: SessionManager,
   {uploadingIdStore, requestSync}: SyncController,
 ): StoreApi<ObservationsState> {
+  const {clock} = dependencies;
   const {records} = deviceData;
   let index = new ObservationIndex(
     sessions.currentEmail,
@@ -56,7 +60,20 @@ export function createObservationsStore(
     store.setState(getSnapshot());
   }
 
-  records.addListener(publishChanges);
+  let lastUpdateTimeMs = clock.getTimeMs();
+  records.addListener((changes, source) => {
+    const elapsedMs = clock.getTimeMs() - lastUpdateTimeMs;
+    if (
+      source === 'load' &&
+      records.isLoading &&
+      elapsedMs < LOADING_UPDATE_INTERVAL_MS
+    ) {
+      index.applyChanges(changes, uploadingIdStore.getState());
+    } else {
+      lastUpdateTimeMs += elapsedMs;
+      publishChanges(changes);
+    }
+  });
   uploadingIdStore.subscribe((currentId, previousId) =>
     publishChanges(
       [previousId, currentId].flatMap(id => {

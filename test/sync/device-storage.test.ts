@@ -123,6 +123,47 @@ describe('a large store', () => {
     expect(device.listObservationIds()).toEqual(ids.reverse());
   });
 
+  test.each([
+    [0, [600]],
+    [250, [230, 430, 600]],
+  ])(
+    'with %i ms per batch, updates the list at %j records',
+    async (batchDurationMs, expectedCounts) => {
+      const {device} = await createLargeStore();
+      const {keyValueStorage, clock} = device.dependencies;
+      await device.launchApp();
+      const {getMany} = keyValueStorage;
+      keyValueStorage.getMany = keys => {
+        clock.advanceTime(batchDurationMs);
+        return getMany(keys);
+      };
+      const recordCounts = [];
+      await new Promise(resolve =>
+        device.stores.observations.subscribe(({observationList, isLoading}) => {
+          recordCounts.push(observationList.length);
+          if (!isLoading) {
+            resolve();
+          }
+        }),
+      );
+      expect(recordCounts).toEqual(expectedCounts);
+    },
+  );
+
+  test('loads old records unchanged, and counts an invalid one among them', async () => {
+    const {device, ids} = await createLargeStore();
+    const expectedList = device.observations.observationList.filter(
+      ({id}) => id !== ids[0],
+    );
+    const {entries} = device.dependencies.keyValueStorage;
+    const [key, value] = [...entries].find(entry => entry[0].endsWith(ids[0]));
+    entries.set(key, value.replace('"speciesCode":"', '$&invalid'));
+    await device.launchApp();
+    await device.waitUntilIdle();
+    expect(device.observations.unreadableCount).toBe(1);
+    expect(device.observations.observationList).toEqual(expectedList);
+  });
+
   test('writes one key per save, and keeps the identity of every other record', async () => {
     const {device, ids} = await createLargeStore();
     const previousItems = new Set([
