@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LoggedObservation} from '../../models/local-observation';
 import {
@@ -71,12 +71,21 @@ export function useObservationQuery(): QueryControls & {
     [labels, store],
   );
 
+  // Fast typing then interrupts the rendering of rows for the earlier keystrokes.
+  const searchText = useDeferredValue(query.searchText);
+  const {type, group, sortOrder} = query;
+
   return {
     query,
     updateQuery: changes => setQuery(current => ({...current, ...changes})),
     matches: useMemo(
-      () => applyQuery(observationList, query, labels),
-      [labels, observationList, query],
+      () =>
+        applyQuery(
+          observationList,
+          {searchText, type, group, sortOrder},
+          labels,
+        ),
+      [group, labels, observationList, searchText, sortOrder, type],
     ),
   };
 }
