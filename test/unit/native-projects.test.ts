@@ -58,6 +58,10 @@ describe('Android', () => {
     },
   );
 
+  test('stays in portrait, because pages apply no left or right inset', () => {
+    expect(manifest.application.activity.screenOrientation).toBe('portrait');
+  });
+
   test('starts the registered component under the application id', () => {
     expect(readText('android/app/build.gradle')).toContain(
       `applicationId "${APPLICATION_ID}"`,
