@@ -3,6 +3,7 @@ import type {DateTimePickerAndroid} from '@react-native-community/datetimepicker
 import moment from 'moment';
 import {type ComponentType, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 import type {DateTimePickerProps} from '../components/app-dependencies';
 import {Dialog} from '../components/generic/Dialog';
@@ -63,11 +64,12 @@ export function createAndroidDateTimePicker(
 
     useEffect(() => {
       let isMounted = true;
-      const cancel = (): void => {
+      const reportCancel = (): void => {
         if (isMounted) {
           latestProps.current.onCancel();
         }
       };
+      Keyboard.dismiss();
       dialogApi.open({
         ...createNativeValueProps({mode, value, maximumDate}),
         is24Hour: true,
@@ -75,8 +77,8 @@ export function createAndroidDateTimePicker(
         negativeButton: {label: t('common.cancel'), textColor},
         onValueChange: (_event, date) =>
           latestProps.current.onConfirm(formatWallClock(mode, date)),
-        onDismiss: cancel,
-        onError: cancel,
+        onDismiss: reportCancel,
+        onError: reportCancel,
       });
       return () => {
         // `dismiss` triggers `onDismiss`.

@@ -4,6 +4,7 @@ import type {
 } from '@react-native-community/datetimepicker';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {ThemeProvider} from 'styled-components/native';
 import {
@@ -57,6 +58,12 @@ describe('Android', () => {
     expect(dialog.maximumDate).toEqual(new Date('2026-11-14T23:59:59.999'));
     dialog.onValueChange(CHANGE_EVENT, new Date(2026, 0, 2, 12));
     expect(props.onConfirm).toHaveBeenCalledWith('2026-01-02');
+  });
+
+  test('dismisses the keyboard, which would return when the dialog closes', () => {
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+    renderPicker(createProps('time', '06:30'));
+    expect(dismissSpy).toHaveBeenCalledTimes(1);
   });
 
   test('new callbacks are used without reopening the dialog', () => {
