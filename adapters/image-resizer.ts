@@ -1,5 +1,6 @@
 import type Resizer from '@bam.tech/react-native-image-resizer';
 import type {ImageResizer} from '../services/dependencies';
+import {createTaskQueue} from '../services/task-queue';
 
 /** The library applies the EXIF orientation by itself. */
 const ROTATION_DEGREES = 0;
@@ -9,10 +10,10 @@ const KEEP_METADATA = false;
 
 export function createImageResizer(resizer: typeof Resizer): ImageResizer {
   // A decoded photo takes up to 200 MB, so the calls run one at a time.
-  let previousResult: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   return {
     async resizeImage(sourceUri, {maxDimensionPx, quality}) {
-      const result = previousResult.then(() =>
+      const {uri, width, height} = await enqueueTask(() =>
         resizer.createResizedImage(
           sourceUri,
           maxDimensionPx,
@@ -25,8 +26,6 @@ export function createImageResizer(resizer: typeof Resizer): ImageResizer {
           {mode: 'contain', onlyScaleDown: true},
         ),
       );
-      previousResult = Promise.allSettled([result]);
-      const {uri, width, height} = await result;
       return {uri, width, height};
     },
   };
