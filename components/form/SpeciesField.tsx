@@ -28,6 +28,7 @@ type IdentificationSubject = Pick<
 
 // The touch target extends into the gaps above and below the label's row.
 const HelpButton = styled(Touchable)`
+  align-self: flex-end;
   flex-direction: row;
   align-items: center;
   gap: 6px;

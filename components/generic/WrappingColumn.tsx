@@ -11,8 +11,10 @@ interface WrappingColumnProps extends Pick<
   minWidth: number;
 }
 
+// Yoga ignores the basis of a row's only child that both grows and shrinks.
 const Container = styled(Column)<{$basis: number}>`
-  flex: 1 1 ${({$basis}) => $basis}px;
+  flex: 1 0 ${({$basis}) => $basis}px;
+  max-width: 100%;
 `;
 
 /** Text in a wrapping row. It takes a line of its own when its siblings leave less than `minWidth`. */
