@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {readAllBytes} from '../server/data-files';
 import {
   fillFields,
   getButton,
@@ -14,11 +15,7 @@ import {
 import {setUpBrowserHarness, type TestApp} from '../support/browser-harness';
 import {decryptLocation, getLocationKeys} from '../support/location-keys';
 import {createPhotoFixture} from '../support/photo-fixtures';
-import {
-  inspectAccount,
-  readDataDirectory,
-  readDocument,
-} from './server-inspection';
+import {inspectAccount, readDocument} from './server-inspection';
 
 const DEVICE_TIME = '2025-11-20T09:00:00-10:00';
 const LOCATION = {latitude: -17.5388, longitude: -149.8295};
@@ -107,7 +104,10 @@ test('check 4, encrypted location: the server holds no coordinate, and the priva
   });
   // The lookbehind excludes the seconds of a timestamp.
   const coordinatePattern = /latitude|longitude|(?<!\d:)17\.53|149\.8[23]/i;
-  for (const bytes of [readDataDirectory(harness), app.getSentBytes()]) {
+  for (const bytes of [
+    readAllBytes(harness.server.dataDirectory),
+    app.getSentBytes(),
+  ]) {
     const text = bytes.toString('latin1');
     expect(text.includes(document.locEncrypted)).toBe(true);
     expect(coordinatePattern.exec(text)?.[0]).toBeUndefined();

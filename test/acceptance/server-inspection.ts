@@ -1,5 +1,3 @@
-import {readdirSync, readFileSync} from 'node:fs';
-import path from 'node:path';
 import type {Credentials} from '../../models/account';
 import type {BrowserHarness} from '../support/browser-harness';
 
@@ -23,13 +21,4 @@ export function readDocument({server}: BrowserHarness, observationId: string) {
     observationId,
   );
   return row ? JSON.parse(row.json) : null;
-}
-
-/** The bytes of the database, its write-ahead log and every photo. */
-export function readDataDirectory({server}: BrowserHarness) {
-  return Buffer.concat(
-    readdirSync(server.dataDirectory, {recursive: true, withFileTypes: true})
-      .filter(entry => entry.isFile())
-      .map(entry => readFileSync(path.join(entry.parentPath, entry.name))),
-  );
 }

@@ -1,7 +1,13 @@
 import {chromium} from 'playwright-core';
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
 
 const DISABLED_FEATURES = [
   // The address bar's popups cost a second of CPU for each browser context.
@@ -26,7 +32,7 @@ function findChromium() {
     );
   if (!executablePath) {
     throw new Error(
-      `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH: install Chromium or set CHROMIUM_PATH`,
+      `None of ${EXECUTABLE_NAMES.join(', ')} was found: install Chromium or set CHROMIUM_PATH`,
     );
   }
   return executablePath;
