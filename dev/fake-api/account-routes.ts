@@ -46,7 +46,7 @@ function generateResetCode(): string {
 }
 
 export const accountRoutes: RouteTable = {
-  'POST /auth/signup'({state, body}) {
+  'POST /auth/signup'({state, body, nowMs}) {
     const {language, ...credentials} = parseRequestInput(
       signUpBodySchema,
       body,
@@ -61,7 +61,7 @@ export const accountRoutes: RouteTable = {
         role: 'citizen',
         language,
         homeRegion: null,
-        createdAt: formatStartOfDay(Date.now()),
+        createdAt: formatStartOfDay(nowMs),
       },
       tokens: new Set(),
       resetCode: null,
@@ -89,14 +89,14 @@ export const accountRoutes: RouteTable = {
     return {status: 204};
   },
 
-  'POST /auth/reset'({state, body}) {
+  'POST /auth/reset'({state, body, nowMs}) {
     const {email} = parseRequestInput(resetBodySchema, body);
     const account = findAccount(state, email);
     if (account) {
       const code = generateResetCode();
       account.resetCode = {
         code,
-        expiresAtMs: Date.now() + RESET_CODE_LIFETIME_MINUTES * 60_000,
+        expiresAtMs: nowMs + RESET_CODE_LIFETIME_MINUTES * 60_000,
       };
       storeMail(state, {
         to: email,
@@ -107,7 +107,7 @@ export const accountRoutes: RouteTable = {
     return {status: 204};
   },
 
-  'POST /auth/reset/confirm'({state, body}) {
+  'POST /auth/reset/confirm'({state, body, nowMs}) {
     const {email, code, password} = parseRequestInput(
       resetConfirmationBodySchema,
       body,
@@ -115,7 +115,7 @@ export const accountRoutes: RouteTable = {
     const account = findAccount(state, email);
     if (
       account?.resetCode?.code !== code ||
-      account.resetCode.expiresAtMs <= Date.now()
+      account.resetCode.expiresAtMs <= nowMs
     ) {
       throw createFieldError('invalid_reset_code', {
         code: 'is incorrect, expired or already used',

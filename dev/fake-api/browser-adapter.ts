@@ -24,7 +24,7 @@ async function sanitizePhoto(file: Blob): Promise<Uint8Array<ArrayBuffer>> {
 export async function createBrowserFakeAdapter(): Promise<AxiosAdapter> {
   const {adapter, state, setRole, assertNoPlaintextCoordinates} = createFakeApi(
     sanitizePhoto,
-    await loadFakeApiState(),
+    {state: await loadFakeApiState()},
   );
   for (const login of TEST_LOGINS) {
     await seedAccount({client: axios.create({adapter}), setRole}, login);

@@ -70,7 +70,7 @@ function convertRefusal(error: unknown): FakeResponse {
 /** An in-memory implementation of the HTTP API, without rate limits or quotas. */
 export function createFakeApi(
   sanitizePhoto: PhotoSanitizer,
-  state = createEmptyState(),
+  {state = createEmptyState(), getNowMs = Date.now} = {},
 ): FakeApi {
   const leaks: string[] = [];
   let networkMode: NetworkMode = 'online';
@@ -100,6 +100,7 @@ export function createFakeApi(
         return handleRoute({
           state,
           sanitizePhoto,
+          nowMs: getNowMs(),
           token,
           parameter: match[1] ?? '',
           query,

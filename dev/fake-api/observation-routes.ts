@@ -94,7 +94,7 @@ export const observationRoutes: RouteTable = {
     assertRoleCanWrite(account.user.role, request.body);
     const payload = acceptObservation(
       parseRequestInput(observationPayloadSchema, request.body),
-      Date.now(),
+      request.nowMs,
     );
     return findOwnRecord(request, payload.id)
       ? {status: 200, body: requireObservation(request, payload.id)}
@@ -112,7 +112,7 @@ export const observationRoutes: RouteTable = {
       fields.id,
       parseRequestInput(idSchema, request.parameter),
     );
-    const payload = acceptObservation(fields, Date.now());
+    const payload = acceptObservation(fields, request.nowMs);
     const previous = requireObservation(request, payload.id);
     assertCanReplace(account.user.role, previous, baseRevision);
     return {

@@ -7,6 +7,7 @@ export type PhotoSanitizer = (file: Blob) => Promise<Uint8Array<ArrayBuffer>>;
 export interface FakeRequest {
   state: FakeApiState;
   sanitizePhoto: PhotoSanitizer;
+  nowMs: number;
   token: string;
   /** The path segment that matches the route's `:parameter`, or ''. */
   parameter: string;

@@ -49,7 +49,7 @@ function decideRequest(
     );
   }
   scientistRequest.status = status;
-  scientistRequest.decidedAt = new Date().toISOString();
+  scientistRequest.decidedAt = new Date(request.nowMs).toISOString();
   const applicant = getApplicant(state, scientistRequest);
   applicant.user.role = status === 'approved' ? 'scientist' : 'citizen';
   storeMail(state, {
@@ -73,7 +73,7 @@ export const scientistRequestRoutes: RouteTable = {
       id: crypto.randomUUID(),
       userId: user.id,
       status: 'pending',
-      createdAt: formatStartOfDay(Date.now()),
+      createdAt: formatStartOfDay(request.nowMs),
       decidedAt: null,
     };
     request.state.scientistRequests.push(scientistRequest);

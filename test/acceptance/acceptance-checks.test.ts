@@ -13,7 +13,7 @@ import {
   syncNow,
 } from '../support/app-actions';
 import {setUpBrowserHarness, type TestApp} from '../support/browser-harness';
-import {decryptLocation, getLocationKeys} from '../support/location-keys';
+import {decryptLocation} from '../support/location-keys';
 import {createPhotoFixture} from '../support/photo-fixtures';
 import {inspectAccount, readDocument} from './server-inspection';
 
@@ -88,7 +88,6 @@ test('check 4, encrypted location: the server holds no coordinate, and the priva
   const app = await harness.openApp({
     role: 'citizen',
     controls: {gpsPosition: LOCATION},
-    config: {locationPublicKeyPem: getLocationKeys().publicKeyPem},
   });
   await logSighting(app.page);
   await getSightingRow(app.page, 'Synced').waitFor();

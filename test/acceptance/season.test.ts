@@ -13,7 +13,7 @@ import {
   syncNow,
 } from '../support/app-actions';
 import {setUpBrowserHarness} from '../support/browser-harness';
-import {decryptLocation, getLocationKeys} from '../support/location-keys';
+import {decryptLocation} from '../support/location-keys';
 import {createTemporaryDirectory} from '../support/test-server';
 
 const NEST_POSITION = {latitude: -17.4986, longitude: -149.7602};
@@ -45,7 +45,6 @@ test('a nest is followed offline from its track to its excavation, then synced a
     role: 'scientist',
     time: '2025-11-01T05:30:00-10:00',
     controls: {networkMode: 'offline', gpsPosition: NEST_POSITION},
-    config: {locationPublicKeyPem: getLocationKeys().publicKeyPem},
   });
   const {page} = app;
 

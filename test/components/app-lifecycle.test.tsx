@@ -27,7 +27,7 @@ async function waitForSync({stores}: RenderedApp) {
   } while (stores.sync.getState().progress);
 }
 
-async function reconnect(app: RenderedApp) {
+async function restoreConnection(app: RenderedApp) {
   await runAndFlush(() => app.dependencies.networkMonitor.setConnected(true));
   await waitForSync(app);
 }
@@ -48,7 +48,7 @@ describe('the sync screen', () => {
     expect(screen.getByText('1 observation waiting to be sent')).toBeVisible();
 
     app.fakeApi.setNetworkMode('refusing');
-    await reconnect(app);
+    await restoreConnection(app);
     expect(screen.getByText(/The server is unavailable/)).toBeVisible();
 
     app.fakeApi.setNetworkMode('online');
@@ -66,7 +66,7 @@ describe('the sync screen', () => {
     const app = await renderWithQueuedRecord('excavation');
     app.fakeApi.setRole(app.credentials.email, 'citizen');
     await pressControl('Sync, 1 pending');
-    await reconnect(app);
+    await restoreConnection(app);
     expect(screen.getByText(/need your attention/)).toBeVisible();
 
     await pressControl('My observations');
@@ -78,7 +78,7 @@ describe('the sync screen', () => {
 test('a failed record is retried on a return to the foreground, and not before', async () => {
   const app = await renderWithQueuedRecord();
   app.fakeApi.setNetworkMode('refusing');
-  await reconnect(app);
+  await restoreConnection(app);
   app.fakeApi.setNetworkMode('online');
 
   for (const [appState, expectedLabel] of [
@@ -119,7 +119,7 @@ test('a screen that throws blocks neither the queue nor the other tabs, and can 
   consoleSpy.mockRestore();
   expect(screen.getByText('This screen could not be shown')).toBeVisible();
 
-  await reconnect(app);
+  await restoreConnection(app);
   await pressControl('Logbook', 'tab');
   expect(screen.getByTestId('observation-row')).toHaveTextContent(/Synced/);
 

@@ -142,6 +142,17 @@ test('a record in error says why, and syncs on a retry', async () => {
   ).toBeVisible();
 });
 
+test('a record that the server refuses as in the future stays after a download, and names the clock', async () => {
+  await openDetail({
+    role: 'citizen',
+    observations: [createFields('live', '2999-11-20')],
+  });
+
+  expect(screen.getByText('Error')).toBeVisible();
+  expect(screen.getByText(/Check your phone’s clock/)).toBeVisible();
+  expect(screen.getByText(/20 Nov\w* 2999/)).toBeVisible();
+});
+
 test('a record whose photo file is missing can be sent without it', async () => {
   const {stores} = await openLogbook({role: 'citizen'});
   await runAndFlush(async () => {

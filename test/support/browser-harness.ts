@@ -17,11 +17,7 @@ import buildBrowserApp from './build-browser-app';
 import {launchChromium} from './chromium';
 import {TEST_PUBLIC_KEY_PEM} from './location-keys';
 import {startPreviewServer} from './preview-server';
-import {
-  fastPasswordHasher,
-  startTestServer,
-  type TestServerOptions,
-} from './test-server';
+import {startTestServer, type TestServerOptions} from './test-server';
 import type {PreviewConfig} from '../../dev/preview-routes';
 
 export type TestAccount = Credentials & {role: Role};
@@ -39,6 +35,8 @@ export interface AppOptions extends BrowserDeviceOptions {
   observations?: 'season' | SeedObservationFields[];
   /** False leaves `observations` queued; they stay so only while offline. */
   shouldSync?: boolean;
+  /** The address of a proxy in front of the server. */
+  proxyUrl?: string;
   /** Build settings. */
   config?: Partial<PreviewConfig>;
 }
@@ -79,10 +77,7 @@ export async function startBrowserHarness(serverOptions?: TestServerOptions) {
     await buildBrowserApp();
   }
   const browser = await launchChromium();
-  const server = await startTestServer({
-    passwordHasher: fastPasswordHasher,
-    ...serverOptions,
-  });
+  const server = await startTestServer(serverOptions);
   const client = axios.create({baseURL: server.url, proxy: false});
   const previewServers: {close(): void}[] = [];
   let accountCount = 0;
@@ -100,7 +95,7 @@ export async function startBrowserHarness(serverOptions?: TestServerOptions) {
       options.account ?? (options.role && (await createAccount(options.role)));
     const {seed, observations} = createDeviceSeed(options, account);
     const previewServer = await startPreviewServer(
-      server,
+      options.proxyUrl ? {...server, url: options.proxyUrl} : server,
       {
         locationPublicKeyPem: TEST_PUBLIC_KEY_PEM,
         mapTileUrl: null,

@@ -64,10 +64,6 @@ export const TEST_PUBLIC_KEY_PEM = createPublicKey(TEST_PRIVATE_KEY)
   .export({type: 'spki', format: 'pem'})
   .toString();
 
-export function getLocationKeys() {
-  return {publicKeyPem: TEST_PUBLIC_KEY_PEM};
-}
-
 export function encryptText(plaintext: string, key = TEST_PRIVATE_KEY): string {
   return publicEncrypt(
     {key, oaepHash: 'sha256'},

@@ -78,14 +78,17 @@ export async function renderApp(options: RenderAppOptions = {}) {
       'setImmediate',
     ],
   });
+  const initialTimeMs = options.time ? Date.parse(options.time) : Date.now();
   const fakeApi = createFakeApi(
     async file => new Uint8Array(await file.arrayBuffer()),
+    // Neither `time` nor a default `observedAt` is in the future, on any date.
+    {getNowMs: () => Math.max(initialTimeMs, Date.now())},
   );
   const credentials = {email: 'user@example.org', password: TEST_PASSWORD};
   const observations = (options.observations ?? []).map(createSeedObservation);
   const fakeDependencies: FakeDependencies = createFakeDependencies<{}>({
     httpAdapter: fakeApi.adapter,
-    clock: createFakeClock(options.time ? Date.parse(options.time) : undefined),
+    clock: createFakeClock(initialTimeMs),
     ...options.dependencies,
   });
   const dependencies = {
