@@ -1,5 +1,4 @@
 import {rmSync} from 'node:fs';
-import type {InjectOptions} from 'fastify';
 import {type StoredObservation} from '../../models/observation-api';
 import {createBackup, restoreBackup} from '../../server/backup/backups';
 import {ApiClient, logInUser, signUpUser} from '../server/api-client';
@@ -11,7 +10,7 @@ import {
 } from './test-server';
 
 export interface TestRequest {
-  method: string;
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** The path and the query string. */
   url: string;
   headers: Record<string, string>;
@@ -68,7 +67,7 @@ export class SyncServer {
     body,
   }: TestRequest): Promise<TestResponse> {
     const response = await this.instance.app.inject({
-      method: method as InjectOptions['method'],
+      method,
       url,
       headers,
       payload: body,

@@ -22,7 +22,7 @@ export function createTestHttpAdapter(
       body = Buffer.from(config.data);
     }
     const response = await sendRequest({
-      method: String(config.method).toUpperCase(),
+      method: String(config.method).toUpperCase() as TestRequest['method'],
       url: pathname + search,
       headers,
       body,

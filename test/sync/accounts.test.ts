@@ -1,4 +1,3 @@
-import {describe, expect, jest, test} from '@jest/globals';
 import {TEST_PASSWORD} from '../server/api-client';
 import {createErrorResponse} from '../support/sync-server';
 import {loseRequest} from '../support/test-device';

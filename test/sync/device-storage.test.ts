@@ -1,4 +1,3 @@
-import {describe, expect, jest, test} from '@jest/globals';
 import fc from 'fast-check';
 import {createFakeDependencies} from '../support/fake-dependencies';
 import {TestDevice} from '../support/test-device';

@@ -1,6 +1,5 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {expect, test} from '@jest/globals';
 import {pickSharedContent} from '../../models/record-fields';
 import {FORMAT_VERSION} from '../../services/document-storage-service';
 import {createPhotoFixture} from '../support/photo-fixtures';

@@ -1,5 +1,4 @@
 import {createPublicKey, hash} from 'node:crypto';
-import {beforeAll, expect, test} from '@jest/globals';
 import sharp from 'sharp';
 import {OBSERVATION_TYPES} from '../../models/fields';
 import {computeKeyFingerprint} from '../../services/encryption-service';

@@ -1,4 +1,3 @@
-import {describe, expect, test} from '@jest/globals';
 import {MAX_FIELD_VERSION_COUNT} from '../../models/field-versions';
 import {LIVE_DETAILS} from '../support/observation-inputs';
 import {buildPayload} from '../support/observation-payloads';

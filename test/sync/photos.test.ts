@@ -1,4 +1,3 @@
-import {expect, test} from '@jest/globals';
 import {createErrorResponse, createHtmlResponse} from '../support/sync-server';
 import {loseRequest} from '../support/test-device';
 import {

@@ -1,4 +1,3 @@
-import {expect, test} from '@jest/globals';
 import {runSimulation} from './simulation/run-simulation';
 
 test('two devices and two accounts lose and expose nothing in random sequences', async () => {

@@ -1,4 +1,3 @@
-import {afterAll, afterEach, beforeAll, expect} from '@jest/globals';
 import {SyncServer} from '../support/sync-server';
 import {TestDevice} from '../support/test-device';
 

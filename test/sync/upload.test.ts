@@ -1,4 +1,3 @@
-import {describe, expect, test} from '@jest/globals';
 import {DAY_MS} from '../../server/time';
 import {LIVE_DETAILS} from '../support/observation-inputs';
 import {buildPayload} from '../support/observation-payloads';

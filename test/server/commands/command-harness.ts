@@ -1,7 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {readFileSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {afterEach, beforeEach, expect} from '@jest/globals';
 import Papa from 'papaparse';
 import {exportCsv} from '../../../server/export/export-csv';
 import {encryptLocation, TEST_PRIVATE_KEY} from '../../support/location-keys';
