@@ -6,7 +6,6 @@ import {
 } from '@react-navigation/native';
 import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {Dialog} from '../generic/Dialog';
 import {FieldError} from '../generic/FieldError';
 import {useAsyncAction} from '../generic/use-async-action';
@@ -38,7 +37,6 @@ export function LeaveGuard({
     if (persistence.isClosed) {
       navigation.dispatch(action);
     } else {
-      Keyboard.dismiss();
       setBlockedAction(action);
     }
   });

@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import styled, {useTheme} from 'styled-components/native';
+import {StyleSheet} from 'react-native';
+import styled from 'styled-components/native';
 import {Row} from '../../stylesheets/layout';
 import {RowTitle} from '../../stylesheets/typography';
 import {Icon, type IconComponent} from '../generic/Icon';
+import {Spinner} from '../generic/Spinner';
 import {Touchable} from '../generic/Touchable';
 
 interface ToolbarAction {
@@ -35,7 +36,6 @@ export function LocationToolbar({
 }: {
   actions: readonly ToolbarAction[];
 }): ReactElement {
-  const {colors} = useTheme();
   return (
     <Toolbar $wrap>
       {actions.map(({icon, label, accessibilityLabel, isBusy, onPress}) => (
@@ -44,11 +44,7 @@ export function LocationToolbar({
           aria-label={accessibilityLabel}
           aria-busy={isBusy}
           onPress={() => onPress()}>
-          {isBusy ? (
-            <ActivityIndicator aria-hidden color={colors.primary} />
-          ) : (
-            <Icon icon={icon} size={20} />
-          )}
+          {isBusy ? <Spinner /> : <Icon icon={icon} size={20} />}
           <RowTitle $color="primary">{label}</RowTitle>
         </ToolbarButton>
       ))}

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import styled, {useTheme} from 'styled-components/native';
+import {StyleSheet} from 'react-native';
+import styled from 'styled-components/native';
 import {removePhoto} from '../../models/form-autofill';
 import type {PhotoReference} from '../../models/observation';
 import {Panel} from '../../stylesheets/layout';
@@ -11,6 +11,7 @@ import {Dialog} from '../generic/Dialog';
 import {TileGrid} from '../generic/grids';
 import {Icon} from '../generic/Icon';
 import {Photo} from '../generic/Photo';
+import {Spinner} from '../generic/Spinner';
 import {Touchable} from '../generic/Touchable';
 import {useFormActions} from './form-context';
 
@@ -39,7 +40,6 @@ export function PhotoTiles({
   pendingCount,
 }: PhotoTilesProps): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const {clock} = useDependencies();
   const {updateValues} = useFormActions();
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -64,11 +64,14 @@ export function PhotoTiles({
           </Touchable>
         ))}
         {Array.from({length: pendingCount}, (_, index) => (
-          <Panel key={index} $justify="center" style={styles.square}>
-            <ActivityIndicator
-              aria-label={t('form.photos.importing')}
-              color={colors.primary}
-            />
+          <Panel
+            key={index}
+            accessible
+            role="progressbar"
+            aria-label={t('form.photos.importing')}
+            $justify="center"
+            style={styles.square}>
+            <Spinner />
           </Panel>
         ))}
       </TileGrid>

@@ -26,7 +26,8 @@ type IdentificationSubject = Pick<
   'subject' | 'initialTrack'
 >;
 
-// The touch target extends into the gaps above and below the label's row.
+// The touch target extends into the gaps above and below the label's row. Yoga
+// would centre it without its margins.
 const HelpButton = styled(Touchable)`
   align-self: flex-end;
   flex-direction: row;

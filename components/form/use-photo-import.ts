@@ -1,4 +1,5 @@
 import {useCallback, useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 import {getErrorCode} from '../../models/app-error';
 import {addPhoto} from '../../models/form-autofill';
 import {MAX_PHOTO_COUNT} from '../../models/limits';
@@ -90,6 +91,7 @@ export function usePhotoImport({
         return;
       }
       isBusyRef.current = true;
+      Keyboard.dismiss();
       updateStatus({isBusy: true, failures: []});
       const failures = await pickAndImportPhotos(source);
       isBusyRef.current = false;

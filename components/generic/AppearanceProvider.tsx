@@ -3,6 +3,7 @@ import {StatusBar, useColorScheme} from 'react-native';
 import {ThemeProvider} from 'styled-components/native';
 import {THEMES} from '../../stylesheets/themes';
 import {useDependencies, useSettings} from '../app-context';
+import {ReducedMotionProvider} from './ReducedMotionProvider';
 
 /** Provides the night theme if it is on, and otherwise follows the system. */
 export function AppearanceProvider({
@@ -21,7 +22,7 @@ export function AppearanceProvider({
     <ThemeProvider theme={isNightMode ? THEMES.night : systemTheme}>
       {/* The status bar's white glyphs cannot be tinted red. */}
       <StatusBar barStyle="light-content" hidden={isNightMode} />
-      {children}
+      <ReducedMotionProvider>{children}</ReducedMotionProvider>
     </ThemeProvider>
   );
 }

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator} from 'react-native';
-import styled, {useTheme} from 'styled-components/native';
+import styled from 'styled-components/native';
 import {BORDER_RADIUS} from '../../stylesheets/metrics';
 import type {ColorToken} from '../../stylesheets/themes';
 import {RowTitle} from '../../stylesheets/typography';
 import {Icon, type IconComponent} from './Icon';
+import {Spinner} from './Spinner';
 import {Touchable} from './Touchable';
 
 interface ButtonColors {
@@ -50,7 +50,6 @@ export function Button({
   isBusy = false,
   isDisabled = false,
 }: ButtonProps): ReactElement {
-  const theme = useTheme();
   const colors: ButtonColors = COLORS_BY_VARIANT[variant];
   return (
     <Container
@@ -59,7 +58,7 @@ export function Button({
       disabled={isBusy || isDisabled}
       onPress={() => onPress()}>
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={theme.colors[colors.content]} />
+        <Spinner color={colors.content} />
       ) : (
         icon && <Icon icon={icon} color={colors.content} size={20} />
       )}

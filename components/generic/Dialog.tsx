@@ -1,11 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, ScrollView} from 'react-native';
+import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {Column} from '../../stylesheets/layout';
 import {BORDER_RADIUS, PAGE_PADDING} from '../../stylesheets/metrics';
 import {BodyText, SectionTitle} from '../../stylesheets/typography';
 import {Button, type ButtonProps} from './Button';
+import {ModalWindow} from './ModalWindow';
 
 interface DialogProps {
   title: string;
@@ -49,12 +50,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
+    <ModalWindow label={title} onRequestClose={onDismiss}>
       <Backdrop $inset={Math.max(top, bottom)}>
         <Card>
           <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
@@ -73,6 +69,6 @@ export function Dialog({
           </ScrollView>
         </Card>
       </Backdrop>
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -1,10 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal} from 'react-native';
 import {IconButton} from './IconButton';
+import {ModalWindow} from './ModalWindow';
 import {PageLayout, type PageLayoutProps} from './PageLayout';
-import {useReducedMotion} from './use-reduced-motion';
 
 interface ModalScreenProps extends Omit<PageLayoutProps, 'startAction'> {
   title: string;
@@ -17,22 +16,14 @@ export function ModalScreen({
   ...pageProps
 }: ModalScreenProps): ReactElement {
   const {t} = useTranslation();
-  const isMotionReduced = useReducedMotion();
   return (
-    // An opaque Modal has a white backdrop, which would flash in the night theme.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isMotionReduced ? 'none' : 'slide'}
-      aria-label={pageProps.title}
-      onRequestClose={onClose}>
+    <ModalWindow isAnimated label={pageProps.title} onRequestClose={onClose}>
       <PageLayout
         startAction={
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         }
         {...pageProps}
       />
-    </Modal>
+    </ModalWindow>
   );
 }

@@ -28,6 +28,8 @@ const ScrollContext = createContext<ScrollIntoView>(() => {
   );
 });
 
+const ViewportContext = createContext<{modalCount: number} | null>(null);
+
 const styles = StyleSheet.create({
   container: {flexGrow: 1},
   content: {flexGrow: 1, gap: 20, padding: PAGE_PADDING},
@@ -38,6 +40,22 @@ export function useScrollIntoView(): ScrollIntoView {
   return useContext(ScrollContext);
 }
 
+/**
+ * For a modal: stops the enclosing page, if any, from scrolling to the focused
+ * input. `measureLayout` would give it a position relative to the modal.
+ */
+export function useScrollSuspension(): void {
+  const viewport = useContext(ViewportContext);
+  useEffect(() => {
+    if (viewport) {
+      viewport.modalCount += 1;
+      return () => {
+        viewport.modalCount -= 1;
+      };
+    }
+  }, [viewport]);
+}
+
 /** A page's padded content. It keeps the focused input above the keyboard. */
 export function PageScrollView({
   children,
@@ -46,7 +64,7 @@ export function PageScrollView({
 }): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewport = useRef({offset: 0, height: 0}).current;
+  const viewport = useRef({offset: 0, height: 0, modalCount: 0}).current;
 
   const scrollIntoView = useCallback<ScrollIntoView>(
     view => {
@@ -72,10 +90,10 @@ export function PageScrollView({
   const scrollToFocusedInput = useCallback(() => {
     const input =
       Keyboard.isVisible() && TextInput.State.currentlyFocusedInput();
-    if (input) {
+    if (input && viewport.modalCount === 0) {
       scrollIntoView(input);
     }
-  }, [scrollIntoView]);
+  }, [scrollIntoView, viewport]);
 
   useEffect(() => {
     const subscription = Keyboard.addListener(
@@ -100,7 +118,9 @@ export function PageScrollView({
         scrollToFocusedInput();
       }}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
-        <ScrollContext value={scrollIntoView}>{children}</ScrollContext>
+        <ScrollContext value={scrollIntoView}>
+          <ViewportContext value={viewport}>{children}</ViewportContext>
+        </ScrollContext>
       </View>
     </ScrollView>
   );

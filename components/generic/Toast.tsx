@@ -8,6 +8,7 @@ import {
   useEffect,
   useState,
 } from 'react';
+import {Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {ThemeProvider} from 'styled-components/native';
 import {FlexColumn, Row} from '../../stylesheets/layout';
@@ -47,7 +48,11 @@ export function ToastProvider({children}: {children: ReactNode}): ReactElement {
   const {bottom} = useSafeAreaInsets();
   // An object, so that repeating a message restarts the timer.
   const [toast, setToast] = useState<{message: string}>();
-  const showToast = useCallback((message: string) => setToast({message}), []);
+  const showToast = useCallback((message: string) => {
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
+    setToast({message});
+  }, []);
   useAnnouncement(toast?.message);
   useEffect(
     () =>

@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import styled, {useTheme} from 'styled-components/native';
+import {StyleSheet, View} from 'react-native';
+import styled from 'styled-components/native';
 import {BORDER_RADIUS} from '../../stylesheets/metrics';
 import {Icon, type IconComponent} from '../generic/Icon';
+import {Spinner} from '../generic/Spinner';
 import {Touchable} from '../generic/Touchable';
 
 interface MapButtonProps {
@@ -51,7 +52,6 @@ export function MapButton({
   isBusy = false,
   isDisabled,
 }: MapButtonProps): ReactElement {
-  const {colors} = useTheme();
   return (
     <Container
       $isActive={isActive}
@@ -60,7 +60,7 @@ export function MapButton({
       disabled={isDisabled}
       onPress={() => onPress()}>
       {isBusy ? (
-        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Spinner />
       ) : (
         <Icon
           icon={icon}

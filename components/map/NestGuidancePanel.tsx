@@ -1,8 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
-import styled, {useTheme} from 'styled-components/native';
+import styled from 'styled-components/native';
 import type {MeasuredLocation} from '../../models/location';
 import {
   computeNestGuidance,
@@ -20,6 +19,7 @@ import {
 } from '../../stylesheets/typography';
 import {Icon} from '../generic/Icon';
 import {Notice} from '../generic/Notice';
+import {Spinner} from '../generic/Spinner';
 import {ICON_BY_TYPE} from '../generic/type-icons';
 import {useAnnouncement} from '../generic/use-announcement';
 import {ValueRow} from '../generic/ValueRow';
@@ -106,7 +106,6 @@ export function NestGuidancePanel({
   nestLocation: MeasuredLocation;
 }): ReactElement {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const [course, setCourse] = useState<Course | null>(null);
   const {location, error} = useUserLocation(useIsFocused(), fix =>
     setCourse(previous => updateCourse(previous, fix)),
@@ -129,9 +128,7 @@ export function NestGuidancePanel({
         {hasArrived && (
           <Icon icon={ICON_BY_TYPE.nest} color="success" size={88} />
         )}
-        {isWaitingForGps && (
-          <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-        )}
+        {isWaitingForGps && <Spinner size="large" />}
       </NestDial>
       {guidance ? (
         <GuidanceSummary {...guidance} />

@@ -2,7 +2,7 @@ import {type ReactElement, useEffect, useState} from 'react';
 import {Animated, Easing} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 import Logo from '../../assets/brand/logo.svg';
-import {useReducedMotion} from '../generic/use-reduced-motion';
+import {useReducedMotion} from '../generic/ReducedMotionProvider';
 
 const PULSE_DURATION_MS = 2400;
 /** The core's diameter as a fraction of the halo's. */
