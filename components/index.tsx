@@ -66,7 +66,8 @@ function TabNavigator(): ReactElement {
 
 /** Reopens a form that was open when the app was killed. */
 function getInitialState(stores: AppStores): InitialState | undefined {
-  return stores.unfinishedForm.getState().unfinishedForm
+  return stores.settings.getState().hasCompletedOnboarding &&
+    stores.unfinishedForm.getState().unfinishedForm
     ? {
         routes: [
           {name: 'Tabs'},

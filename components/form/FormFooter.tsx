@@ -14,15 +14,19 @@ import {NearbyNestOffer} from './NearbyNestOffer';
 const SaveButton = memo(
   ({
     isSaving,
+    isRecordDeleted,
     saveErrorMessage,
-  }: Pick<FormState, 'isSaving' | 'saveErrorMessage'>): ReactElement => {
+  }: Pick<
+    FormState,
+    'isSaving' | 'isRecordDeleted' | 'saveErrorMessage'
+  >): ReactElement => {
     const {t} = useTranslation();
     const {requestSave} = useFormActions();
     return (
       <>
         <FieldError message={saveErrorMessage} />
         <Button
-          label={t('common.save')}
+          label={isRecordDeleted ? t('form.saveAsNew') : t('common.save')}
           isBusy={isSaving}
           onPress={() => {
             Keyboard.dismiss();
@@ -36,7 +40,7 @@ const SaveButton = memo(
 
 /** What must stay visible at any scroll position. */
 export function FormFooter(): ReactElement {
-  const {values, isSaving, saveErrorMessage} = useFormState();
+  const {values, isSaving, isRecordDeleted, saveErrorMessage} = useFormState();
   const location = getFormLocation(values);
   const counts = values.type === 'excavation' && parseExcavationCounts(values);
   return (
@@ -51,7 +55,11 @@ export function FormFooter(): ReactElement {
       {values.type === 'excavation' && (
         <ExcavationResults {...(counts && computeExcavationSuccess(counts))} />
       )}
-      <SaveButton isSaving={isSaving} saveErrorMessage={saveErrorMessage} />
+      <SaveButton
+        isSaving={isSaving}
+        isRecordDeleted={isRecordDeleted}
+        saveErrorMessage={saveErrorMessage}
+      />
     </>
   );
 }

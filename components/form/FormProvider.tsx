@@ -8,7 +8,6 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {shouldOfferNest} from '../../models/form-nest-links';
-import {buildObservationInput} from '../../models/form-validation';
 import {type FormValues, hasUserChanges} from '../../models/form-values';
 import type {AppStores} from '../../stores/store-types';
 import {useStores} from '../app-context';
@@ -19,6 +18,7 @@ import {LeaveGuard} from './LeaveGuard';
 import {LogNestDialog} from './LogNestDialog';
 import {useFormPersistence} from './use-form-persistence';
 import {useFormValues} from './use-form-values';
+import {useObservationSaver} from './use-observation-saver';
 import {usePhotoImport} from './use-photo-import';
 
 interface FormProviderProps {
@@ -28,17 +28,6 @@ interface FormProviderProps {
 }
 
 const SHOW_LIST_ACTION = StackActions.popTo('Tabs', {screen: 'Observations'});
-
-async function linkSourceTrack(
-  stores: AppStores,
-  {id, sourceTrackId}: FormValues,
-): Promise<void> {
-  const {observationsById, saveObservation} = stores.observations.getState();
-  const track = sourceTrackId && observationsById.get(sourceTrackId);
-  if (track) {
-    await saveObservation({...track, nestId: id}, track);
-  }
-}
 
 function getUploadCondition({
   session,
@@ -76,13 +65,10 @@ export function FormProvider({
     updateValues,
     persistence,
   });
+  const {replacementId, saveValues} = useObservationSaver(updateValues);
 
   async function saveForm(validValues: FormValues): Promise<void> {
-    const input = buildObservationInput(validValues);
-    await stores.observations
-      .getState()
-      .saveObservation(input, validValues.initialInput ?? undefined);
-    await linkSourceTrack(stores, validValues);
+    const input = await saveValues(validValues);
     persistence.closeAndClearForm();
     if (shouldOfferNest(input, validValues.initialInput)) {
       setPhase('offeringNest');
@@ -132,6 +118,7 @@ export function FormProvider({
           submitCount: form.submitCount,
           photoImport,
           isSaving,
+          isRecordDeleted: replacementId !== null,
           saveErrorMessage: errorMessage,
         }}>
         {children}
@@ -142,7 +129,10 @@ export function FormProvider({
         isImporting={photoImport.pendingCount > 0}
       />
       {phase === 'offeringNest' && (
-        <LogNestDialog trackId={values.id} onDecline={showObservationList} />
+        <LogNestDialog
+          trackId={replacementId ?? values.id}
+          onDecline={showObservationList}
+        />
       )}
     </FormActionsContext>
   );

@@ -26,6 +26,8 @@ export interface FormState {
   submitCount: number;
   photoImport: PhotoImportStatus;
   isSaving: boolean;
+  /** True when another device has deleted the edited record, so that Save creates a new one. */
+  isRecordDeleted: boolean;
   saveErrorMessage: string | undefined;
 }
 

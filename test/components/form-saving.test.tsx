@@ -1,4 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import axios from 'axios';
+import {createPhotoFixture} from '../support/photo-fixtures';
 import {
   enterText,
   pressControl,
@@ -13,6 +15,7 @@ import {
   listRecords,
   navigateToForm,
   openNewForm,
+  pickPhotos,
 } from './form-driver';
 
 describe('failure cases', () => {
@@ -138,6 +141,66 @@ test('a form opened before the session ends is saved for its account, not as a g
     observationList: [],
     hiddenUnsentCount: 1,
   });
+});
+
+describe('an edit of a record that another phone has deleted', () => {
+  async function editDeletedRecord() {
+    const app = await renderApp({
+      role: 'citizen',
+      observations: [
+        {type: 'emergence', details: {}, location: GPS_COORDINATES},
+      ],
+    });
+    const observationId = app.observations[0].id;
+    await navigateToForm({mode: 'edit', observationId});
+    await enterText('Notes', 'Typed at the nest');
+    await pickPhotos(app, await createPhotoFixture());
+    await axios.delete(`/observations/${observationId}`, {
+      adapter: app.fakeApi.adapter,
+      headers: {Authorization: `Bearer ${app.dependencies.tokenStorage.token}`},
+    });
+    await runAndFlush(app.stores.sync.getState().syncNow);
+    return app;
+  }
+
+  test('is refused, then saved as a new record on request', async () => {
+    const app = await editDeletedRecord();
+    await pressControl('Save');
+    expect(screen.getByText(/deleted on another phone/)).toBeVisible();
+    expect(listRecords(app)).toEqual([]);
+
+    await pressControl('Save as a new observation');
+    await runAndFlush(app.stores.sync.getState().syncNow);
+    expect([
+      ...app.stores.observations.getState().observationsById.values(),
+    ]).toMatchObject([
+      {
+        notes: 'Typed at the nest',
+        location: GPS_COORDINATES,
+        photos: [{}],
+        syncState: 'synced',
+      },
+    ]);
+    expect(getStoredForm(app)).toBeNull();
+  });
+
+  test('never becomes a guest draft', async () => {
+    const app = await editDeletedRecord();
+    await runAndFlush(app.stores.session.getState().signOut);
+    await pressControl('Save');
+    await pressControl('Save');
+    expect(listRecords(app)).toEqual([]);
+  });
+});
+
+test('a stored form does not open before onboarding, which has no list to return to', async () => {
+  const app = await openNewForm('emergence');
+  await enterText('Notes', 'Unfinished');
+  app.dependencies.keyValueStorage.entries.delete('settings');
+  await app.relaunchApp();
+  await pressControl('Get started');
+  await pressControl('Continue');
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Unfinished');
 });
 
 describe('leaving', () => {

@@ -14,6 +14,7 @@ export const form = {
   decrease: '{{label}}: subtract one',
   discard: 'Discard',
   restored: 'Here is what you had entered. It is not saved yet.',
+  saveAsNew: 'Save as a new observation',
   saved: {
     online: 'Observation saved',
     offline: 'Observation saved. It will be sent once you have signal.',

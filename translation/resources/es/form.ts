@@ -16,6 +16,7 @@ export const form: typeof english = {
   decrease: '{{label}}: restar uno',
   discard: 'Descartar',
   restored: 'Esto es lo que habías anotado. Aún no está guardado.',
+  saveAsNew: 'Guardar como nueva observación',
   saved: {
     online: 'Observación guardada',
     offline: 'Observación guardada. Se enviará cuando tengas señal.',

@@ -16,6 +16,7 @@ export const form: typeof english = {
   decrease: '{{label}} : retirer un',
   discard: 'Abandonner',
   restored: 'Voici votre saisie. Elle n’est pas encore enregistrée.',
+  saveAsNew: 'Enregistrer comme nouvelle observation',
   saved: {
     online: 'Observation enregistrée',
     offline: 'Observation enregistrée. Elle partira au retour du réseau.',
