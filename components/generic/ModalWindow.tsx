@@ -1,5 +1,14 @@
-import {type ReactElement, type ReactNode, useLayoutEffect} from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {Keyboard, Modal} from 'react-native';
+import {createStore, type StoreApi, useStore} from 'zustand';
 import {useScrollSuspension} from './PageScrollView';
 import {useReducedMotion} from './ReducedMotionProvider';
 
@@ -11,21 +20,44 @@ interface ModalWindowProps {
   children: ReactNode;
 }
 
-/** The native window of a `Dialog` or `ModalScreen`, open while mounted. */
+/** The modals mounted directly over one window, oldest first. */
+function createModalQueue(): StoreApi<{ids: string[]}> {
+  return createStore<{ids: string[]}>(() => ({ids: []}));
+}
+
+const ModalQueueContext = createContext(createModalQueue());
+
+/**
+ * The native window of a `Dialog` or `ModalScreen`. It waits until an open
+ * sibling closes, because iOS refuses to present both and never retries.
+ */
 export function ModalWindow({
   label,
   isAnimated = false,
   onRequestClose,
   children,
-}: ModalWindowProps): ReactElement {
+}: ModalWindowProps): ReactElement | null {
   const isMotionReduced = useReducedMotion();
+  const id = useId();
+  const queue = useContext(ModalQueueContext);
+  const [childQueue] = useState(createModalQueue);
+  const isFirst = useStore(queue, ({ids}) => (ids[0] ?? id) === id);
   useScrollSuspension();
+
+  useLayoutEffect(() => {
+    queue.setState(({ids}) => ({ids: [...ids, id]}));
+    return () =>
+      queue.setState(({ids}) => ({ids: ids.filter(otherId => otherId !== id)}));
+  }, [id, queue]);
 
   // An input that kept the focus would reopen the keyboard when the modal closes.
   useLayoutEffect(() => {
     Keyboard.dismiss();
   }, []);
 
+  if (!isFirst) {
+    return null;
+  }
   return (
     // An opaque Modal has a white backdrop, which would flash in the night theme.
     <Modal
@@ -35,7 +67,7 @@ export function ModalWindow({
       animationType={isAnimated && !isMotionReduced ? 'slide' : 'none'}
       aria-label={label}
       onRequestClose={onRequestClose}>
-      {children}
+      <ModalQueueContext value={childQueue}>{children}</ModalQueueContext>
     </Modal>
   );
 }

@@ -8,6 +8,7 @@ import {
   StyleSheet,
   TextInput,
 } from 'react-native';
+import {MapFrame} from '../../components/map/MapFrame';
 import {createPhotoFixture} from '../support/photo-fixtures';
 import {enterText, pressControl, runAndFlush} from '../support/render-app';
 import {openNewForm, pickPhotos} from './form-driver';
@@ -87,6 +88,25 @@ describe('the keyboard', () => {
     expect(await isFormMeasured()).toBe(true);
     focusSpy.mockRestore();
   });
+});
+
+test('a dialog waits for its open sibling, since iOS cannot present both', async () => {
+  const {dependencies} = await openNewForm('track');
+  await pressControl('Choose on the map');
+  fireEvent(screen.UNSAFE_getByType(MapFrame).children[0], 'layout', {
+    nativeEvent: {layout: {width: 390, height: 500}},
+  });
+  await pressControl('My location');
+  await pressControl('Show the detailed map');
+  await runAndFlush(() =>
+    dependencies.locationProvider.emitError('unavailable'),
+  );
+  const queryErrorTitle = () =>
+    screen.queryByRole('heading', {name: 'My location'});
+  expect(queryErrorTitle()).toBeNull();
+
+  await pressControl('Cancel');
+  expect(queryErrorTitle()).toBeVisible();
 });
 
 test('with reduced motion, a modal has no animation from its first render', async () => {
