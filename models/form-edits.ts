@@ -1,11 +1,8 @@
-import moment from 'moment';
 import type {CoordinateMatch} from './coordinate-detector';
 import {type DetailValue, type FieldDescriptor, getDetailValue} from './fields';
 import {NOTES_FIELD} from './form-fields';
 import type {FormLocation, FormValues} from './form-values';
 import type {Coordinates, MeasuredLocation} from './location';
-
-export type TimestampPart = 'date' | 'time';
 
 export function setFieldInput(
   values: FormValues,
@@ -81,35 +78,6 @@ export function removeCoordinatesFromText(
   return setFieldInput(values, field, remainingText.trim());
 }
 
-/** Returns `YYYY-MM-DD` or `HH:mm`, in the timestamp's own UTC offset. */
-export function getTimestampPart(
-  timestamp: string,
-  part: TimestampPart,
-): string {
-  return moment
-    .parseZone(timestamp)
-    .format(part === 'date' ? 'YYYY-MM-DD' : 'HH:mm');
-}
-
-/** Keeps the UTC offset, except that the device's own follows daylight saving time. */
-export function replaceTimestampPart(
-  timestamp: string,
-  part: TimestampPart,
-  text: string,
-): string {
-  if (text === getTimestampPart(timestamp, part)) {
-    return timestamp;
-  }
-  const time = moment.parseZone(timestamp);
-  const wallClock =
-    part === 'date'
-      ? `${text}T${time.format('HH:mm:ss')}`
-      : `${getTimestampPart(timestamp, 'date')}T${text}:00`;
-  return time.utcOffset() === moment(timestamp).utcOffset()
-    ? moment(wallClock).format()
-    : wallClock + time.format('Z');
-}
-
 /** Confirming the default date makes it the user's; confirming any other changes nothing. */
 export function setObservedAt(
   values: FormValues,
@@ -131,9 +99,4 @@ export function hasDefaultDate({
   dateSource,
 }: FormValues): boolean {
   return initialInput === null && dateSource === 'device';
-}
-
-/** The current date in the UTC offset of `timestamp`. */
-export function getLatestDate(timestamp: string, nowMs: number): string {
-  return moment(nowMs).utcOffset(timestamp).format('YYYY-MM-DD');
 }

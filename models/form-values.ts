@@ -1,5 +1,4 @@
 import isEqual from 'fast-deep-equal';
-import moment from 'moment';
 import {z} from 'zod';
 import {parseCoordinates} from './coordinates';
 import {createTypedSchema} from './field-schemas';
@@ -19,6 +18,7 @@ import {
   timestampSchema,
 } from './observation';
 import {pickSharedContent} from './record-fields';
+import {createLocalTimestamp} from './timestamps';
 
 const measuredLocationSchema = z.object({
   coordinates: coordinatesSchema,
@@ -124,7 +124,7 @@ export function createFormValues(
   type: ObservationType,
   nowMs: number,
 ): FormValues {
-  const openedAt = moment(nowMs).format();
+  const openedAt = createLocalTimestamp(nowMs);
   return {
     id,
     type,

@@ -4,15 +4,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
+import {setObservedAt} from '../../models/form-edits';
+import type {FormError} from '../../models/form-fields';
+import type {FormValues} from '../../models/form-values';
 import {
   getLatestDate,
   getTimestampPart,
   replaceTimestampPart,
-  setObservedAt,
   type TimestampPart,
-} from '../../models/form-edits';
-import type {FormError} from '../../models/form-fields';
-import type {FormValues} from '../../models/form-values';
+} from '../../models/timestamps';
 import {Row} from '../../stylesheets/layout';
 import {BORDER_RADIUS} from '../../stylesheets/metrics';
 import {BodyText} from '../../stylesheets/typography';

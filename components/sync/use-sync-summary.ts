@@ -1,5 +1,5 @@
-import moment from 'moment';
 import {useTranslation} from 'react-i18next';
+import {createLocalTimestamp} from '../../models/timestamps';
 import {useObservations, useSyncStatus} from '../app-context';
 import {useFormatters} from '../generic/use-formatters';
 
@@ -15,6 +15,6 @@ export function useSyncSummary(): string | undefined {
   return lastSyncedAtMs === null
     ? undefined
     : t('sync.lastSynced', {
-        time: formatDateTime(moment(lastSyncedAtMs).format()),
+        time: formatDateTime(createLocalTimestamp(lastSyncedAtMs)),
       });
 }

@@ -10,8 +10,6 @@ import {
 } from '../../models/form-autofill';
 import {
   choosePin,
-  getLatestDate,
-  replaceTimestampPart,
   setCoordinateText,
   setObservedAt,
 } from '../../models/form-edits';
@@ -27,6 +25,7 @@ import {
   getFormLocation,
   hasUserChanges,
 } from '../../models/form-values';
+import {getLatestDate, replaceTimestampPart} from '../../models/timestamps';
 
 const NOW_MS = Date.parse('2026-11-14T08:00:00-10:00');
 const TAKEN_AT = '2026-11-10T20:55:12+10:00';
