@@ -19,6 +19,11 @@ export interface ExcavationSuccess {
   emergenceSuccessPct: number | null;
 }
 
+export const SUCCESS_FIELD_NAMES = [
+  'hatchingSuccessPct',
+  'emergenceSuccessPct',
+] as const satisfies readonly (keyof ExcavationSuccess)[];
+
 /** The counts whose sum is the clutch size. */
 export const CLUTCH_FIELD_NAMES = [
   'hatchedShells',

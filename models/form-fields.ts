@@ -16,6 +16,7 @@ import type {
 import {MAX_NOTES_LENGTH} from './limits';
 import {memoizeByIdentity} from './memoize';
 import {type NumberError, parseNumber} from './numbers';
+import {clampValue} from './numeric-range';
 
 export type FormError =
   | NumberError
@@ -112,7 +113,7 @@ export function stepNumberInput(
 ): number {
   const result = parseNumber(String(input ?? ''), field);
   const value = (result.success ? result.data : null) ?? 0;
-  return Math.min(Math.max(value + step, field.min), field.max);
+  return clampValue(value + step, field.min, field.max);
 }
 
 /** Selects `option`, or deselects it unless the field requires a choice. */

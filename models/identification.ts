@@ -1,9 +1,5 @@
-import {
-  type NumericRange,
-  SPECIES_BY_CODE,
-  type Species,
-  type TrackPattern,
-} from './species';
+import type {NumericRange} from './numeric-range';
+import {SPECIES_BY_CODE, type Species, type TrackPattern} from './species';
 import {KNOWN_SPECIES_CODES, type KnownSpeciesCode} from './species-codes';
 
 export const QUESTIONS = [

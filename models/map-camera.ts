@@ -1,4 +1,5 @@
 import type {Coordinates} from './location';
+import {clampValue} from './numeric-range';
 
 export interface Point {
   x: number;
@@ -23,10 +24,6 @@ export const TILE_SIZE = 256;
 const MAX_LATITUDE = 85;
 export const EQUATOR_LENGTH_M = 40_075_017;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
 
 export function clampZoom(zoom: number): number {
   return clampValue(zoom, MIN_ZOOM, MAX_ZOOM);

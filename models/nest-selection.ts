@@ -8,6 +8,7 @@ import {
   type NestProgress,
   type NestStage,
 } from './nest-stage';
+import {clampValue} from './numeric-range';
 import type {ObservationSummary} from './observation-summary';
 
 export interface ActiveNest<History extends NestHistory = NestHistory> {
@@ -87,8 +88,9 @@ export function findNearestNest<History extends LocatedNestHistory>(
     }
     const distanceM = getDistance(location.coordinates, nest.location);
     const uncertaintyM = (location.accuracyM ?? 0) + (nest.locAccuracyM ?? 0);
-    const rangeM = Math.min(
-      Math.max(uncertaintyM, MIN_LINK_DISTANCE_M),
+    const rangeM = clampValue(
+      uncertaintyM,
+      MIN_LINK_DISTANCE_M,
       MAX_LINK_DISTANCE_M,
     );
     if (

@@ -5,7 +5,8 @@ import {
   getCalendarDate,
 } from './calendar-date';
 import {findFirstEmergenceDate, type NestHistory} from './nest-history';
-import {type NumericRange, SPECIES_BY_CODE} from './species';
+import type {NumericRange} from './numeric-range';
+import {SPECIES_BY_CODE} from './species';
 import type {SpeciesCode} from './species-codes';
 
 export type NestStage =

@@ -1,5 +1,5 @@
 import {ApiError} from './api-errors';
-import {computeExcavationSuccess} from './excavation';
+import {computeExcavationSuccess, SUCCESS_FIELD_NAMES} from './excavation';
 import {getFields} from './fields';
 import {MAX_CLOCK_SKEW_MS} from './limits';
 import {findFieldsWithCoordinates} from './observation';
@@ -13,8 +13,7 @@ import {canWriteObservationType, type Role} from './roles';
 
 const SCIENTIST_FIELD_NAMES = [
   ...getFields('excavation').map(field => field.name),
-  'hatchingSuccessPct',
-  'emergenceSuccessPct',
+  ...SUCCESS_FIELD_NAMES,
 ];
 
 function isObject(value: unknown): value is Record<string, unknown> {

@@ -1,15 +1,10 @@
+import type {NumericRange} from './numeric-range';
 import type {KnownSpeciesCode} from './species-codes';
 
 export type IucnStatus = 'LC' | 'NT' | 'VU' | 'EN' | 'CR' | 'DD';
 export type PopulationTrend =
   'increasing' | 'stable' | 'decreasing' | 'unknown';
 export type TrackPattern = 'symmetric' | 'asymmetric';
-
-/** A closed interval. */
-export interface NumericRange {
-  min: number;
-  max: number;
-}
 
 /** Ranges are typical values, used as hints. They never reject a record. */
 export interface Species {

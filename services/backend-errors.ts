@@ -1,6 +1,7 @@
 import type {AxiosResponse} from 'axios';
 import {errorResponseSchema} from '../models/api-errors';
 import {AppError, type AppErrorCode, isApiErrorCode} from '../models/app-error';
+import {clampValue} from '../models/numeric-range';
 import type {StoredObservation} from '../models/observation-api';
 
 const MIN_RETRY_AFTER_MS = 1000;
@@ -47,7 +48,7 @@ function parseRetryAfterMs({headers}: AxiosResponse): number | undefined {
     : Date.parse(value) - Date.parse(String(headers.date));
   return Number.isNaN(delayMs)
     ? undefined
-    : Math.min(Math.max(delayMs, MIN_RETRY_AFTER_MS), MAX_RETRY_AFTER_MS);
+    : clampValue(delayMs, MIN_RETRY_AFTER_MS, MAX_RETRY_AFTER_MS);
 }
 
 /**

@@ -2,11 +2,12 @@ import axios, {type AxiosInstance, type AxiosRequestConfig} from 'axios';
 import qs from 'qs';
 import {z} from 'zod';
 import {
+  type Authentication,
   authenticationSchema,
   type Credentials,
   type PendingRequest,
   pendingRequestListSchema,
-  type preferencesBodySchema,
+  type Preferences,
   type Profile,
   profileSchema,
   type ResetConfirmation,
@@ -28,8 +29,6 @@ import {
 } from '../models/observation-api';
 import {BackendError, createResponseError} from './backend-errors';
 import type {ServiceDependencies} from './dependencies';
-
-export type Authentication = z.infer<typeof authenticationSchema>;
 
 interface Authorization {
   getToken(): Promise<string>;
@@ -133,9 +132,7 @@ export class Backend {
     return this.requestBody({method: 'GET', url: '/me'}, profileSchema);
   }
 
-  updatePreferences(
-    data: z.infer<typeof preferencesBodySchema>,
-  ): Promise<Profile> {
+  updatePreferences(data: Preferences): Promise<Profile> {
     return this.requestBody({method: 'PATCH', url: '/me', data}, profileSchema);
   }
 

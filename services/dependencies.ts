@@ -70,7 +70,7 @@ export interface ResizedImage {
 export interface ImageResizer {
   /**
    * Writes a temporary, upright JPEG without metadata. Never enlarges.
-   * `quality` is from 0 to 100.
+   * `quality` is from 0 to 100. A phone runs concurrent calls one at a time.
    */
   resizeImage(
     uri: string,

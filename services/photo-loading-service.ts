@@ -8,7 +8,6 @@ import {
   type PhotoSize,
 } from './photo-file-service';
 import type {SessionManager} from './session-service';
-import {createTaskQueue} from './task-queue';
 
 type LoadPhotoUri = (
   observationId: string,
@@ -24,8 +23,6 @@ export function createPhotoLoader(
 ): LoadPhotoUri {
   const {fileSystem} = dependencies;
   const activeLoadsByFileName = new Map<string, Promise<string>>();
-  // Each resize holds a decoded bitmap in memory.
-  const enqueueResize = createTaskQueue();
 
   async function downloadPhoto(
     observationId: string,
@@ -71,7 +68,7 @@ export function createPhotoLoader(
     } else {
       await loadPhotoUri(observationId, photoId, 'full');
       await runStorageOperation('createThumbnail', () =>
-        enqueueResize(() => createThumbnail(dependencies, photoId)),
+        createThumbnail(dependencies, photoId),
       );
     }
     const uri = await findUri();

@@ -1,8 +1,12 @@
 import isEqual from 'fast-deep-equal';
 import {z} from 'zod';
-import {profileSchema, userSchema} from '../models/account';
+import {
+  type Authentication,
+  profileSchema,
+  userSchema,
+} from '../models/account';
 import {AppError, getErrorCode} from '../models/app-error';
-import {type Authentication, Backend} from './backend-service';
+import {Backend} from './backend-service';
 import type {ServiceDependencies} from './dependencies';
 import {
   readDocuments,
@@ -30,7 +34,7 @@ const sessionDocumentSchema = z.union([
 
 type SessionData = z.infer<typeof sessionDataSchema>;
 
-export type Preferences = SessionData['sentPreferences'];
+export type DevicePreferences = SessionData['sentPreferences'];
 
 /** One sign-in. Once it ends, its requests reject and its updates are ignored. */
 export interface Session {

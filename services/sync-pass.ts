@@ -5,7 +5,7 @@ import {getDueUpload, isRecordRefused} from '../models/sync-rules';
 import {getErrorDetails} from './backend-errors';
 import type {BackoffTimers} from './backoff-timers';
 import type {Downloader} from './download-service';
-import type {Preferences, Session} from './session-service';
+import type {DevicePreferences, Session} from './session-service';
 import {
   isUploadRefusal,
   prepareRecord,
@@ -20,7 +20,7 @@ export interface SyncContext extends UploadContext {
   /** Keyed by record id. */
   backoff: BackoffTimers;
   isOnline(): boolean;
-  getPreferences(): Preferences;
+  getPreferences(): DevicePreferences;
   /** Resolves once every record that the account is to upload is in `records`. */
   prepareQueue(): Promise<void>;
   /** `uploadingId` is the record whose request is in flight. */

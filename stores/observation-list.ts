@@ -1,6 +1,11 @@
 import type {LoggedObservation} from '../models/local-observation';
+import {memoizeByIdentity} from '../models/memoize';
 
 type ObservationList = readonly LoggedObservation[];
+
+const getTimeMs = memoizeByIdentity(({observedAt}: LoggedObservation) =>
+  Date.parse(observedAt),
+);
 
 /** Latest `observedAt` first. The sequence number makes the order total. */
 function compareObservations(
@@ -11,17 +16,6 @@ function compareObservations(
     getTimeMs(second) - getTimeMs(first) ||
     second.sequenceNumber - first.sequenceNumber
   );
-}
-
-const timesMs = new WeakMap<LoggedObservation, number>();
-
-function getTimeMs(observation: LoggedObservation): number {
-  let timeMs = timesMs.get(observation);
-  if (timeMs === undefined) {
-    timeMs = Date.parse(observation.observedAt);
-    timesMs.set(observation, timeMs);
-  }
-  return timeMs;
 }
 
 /** Returns the index of the first item that does not sort before `observation`. */

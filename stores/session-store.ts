@@ -1,6 +1,6 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {Credentials} from '../models/account';
-import {type Authentication, Backend} from '../services/backend-service';
+import type {Authentication, Credentials} from '../models/account';
+import {Backend} from '../services/backend-service';
 import type {ServiceDependencies} from '../services/dependencies';
 import type {DeviceData} from '../services/device-data-service';
 import type {SessionManager} from '../services/session-service';

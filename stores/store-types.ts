@@ -14,6 +14,7 @@ import type {
   ObservationInput,
 } from '../models/local-observation';
 import type {SyncProgress} from '../models/sync-progress';
+import type {PhotoSize} from '../services/photo-file-service';
 
 export interface Settings {
   language: Language;
@@ -93,7 +94,7 @@ export interface ObservationsState {
   loadPhotoUri(
     observationId: string,
     photoId: string,
-    size: 'thumbnail' | 'full',
+    size: PhotoSize,
   ): Promise<string>;
 }
 
@@ -119,8 +120,6 @@ export interface UnfinishedFormState {
    */
   clearForm(observationId?: string): Promise<void>;
 }
-
-export type {SyncProgress};
 
 export interface SyncStatusState {
   isOnline: boolean;

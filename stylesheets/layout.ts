@@ -42,6 +42,11 @@ export const Panel = styled(Column)`
   background-color: ${({theme}) => theme.colors.surface};
 `;
 
+export const topDivider = css`
+  border-top-width: ${StyleSheet.hairlineWidth}px;
+  border-top-color: ${({theme}) => theme.colors.divider};
+`;
+
 export const bottomDivider = css`
   border-bottom-width: ${StyleSheet.hairlineWidth}px;
   border-bottom-color: ${({theme}) => theme.colors.divider};

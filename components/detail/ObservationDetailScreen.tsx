@@ -1,19 +1,14 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import {Row} from '../../stylesheets/layout';
 import {useObservations} from '../app-context';
-import {Button} from '../generic/Button';
+import {FlexButton} from '../generic/FlexButton';
 import {Screen} from '../generic/Screen';
 import type {ScreenProps} from '../navigation-types';
 import {DetailPage} from './DetailPage';
 import {Pager} from './Pager';
 import {PagerControls} from './PagerControls';
-
-const MainAction = styled.View`
-  flex-grow: 1;
-`;
 
 function renderPage(observationId: string): ReactElement {
   return <DetailPage key={observationId} observationId={observationId} />;
@@ -55,19 +50,17 @@ export function ObservationDetailScreen({
               onChangeIndex={selectIndex}
             />
           )}
-          <MainAction>
-            <Button
-              icon={Pencil}
-              label={t('common.edit')}
-              isDisabled={!isAvailable}
-              onPress={() =>
-                navigation.navigate('ObservationForm', {
-                  mode: 'edit',
-                  observationId,
-                })
-              }
-            />
-          </MainAction>
+          <FlexButton
+            icon={Pencil}
+            label={t('common.edit')}
+            isDisabled={!isAvailable}
+            onPress={() =>
+              navigation.navigate('ObservationForm', {
+                mode: 'edit',
+                observationId,
+              })
+            }
+          />
         </Row>
       }>
       {hasPager ? (

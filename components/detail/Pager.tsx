@@ -12,6 +12,7 @@ import {
   View,
 } from 'react-native';
 import {SwiperFlatList} from 'react-native-swiper-flatlist';
+import {clampValue} from '../../models/numeric-range';
 import {FlexColumn} from '../../stylesheets/layout';
 
 interface PagerProps {
@@ -50,8 +51,9 @@ export function Pager({
   function handleScroll({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const position = Math.min(
-      Math.max(nativeEvent.contentOffset.x / width, 0),
+    const position = clampValue(
+      nativeEvent.contentOffset.x / width,
+      0,
       pageIds.length - 1,
     );
     // A scroll view can report offset 0 before it applies the initial index.

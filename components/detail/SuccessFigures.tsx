@@ -6,13 +6,13 @@ import {
   computeEmergedCount,
   computeExcavationSuccess,
   type ExcavationCounts,
+  SUCCESS_FIELD_NAMES,
 } from '../../models/excavation';
 import {Column, Panel, Row} from '../../stylesheets/layout';
 import {CaptionText, DisplayText} from '../../stylesheets/typography';
 import {Notice} from '../generic/Notice';
 import {useFieldText} from '../generic/use-field-text';
 
-const FIGURE_NAMES = ['hatchingSuccessPct', 'emergenceSuccessPct'] as const;
 const MIN_FIGURE_WIDTH = 120;
 
 const Figure = styled(Panel)<{$minWidth: number}>`
@@ -34,7 +34,7 @@ export function SuccessFigures({
   return (
     <Column $gap={8}>
       <Row $gap={8} $align="stretch" $wrap>
-        {FIGURE_NAMES.map(name => (
+        {SUCCESS_FIELD_NAMES.map(name => (
           <Figure
             key={name}
             accessible

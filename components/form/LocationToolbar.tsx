@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
-import {Row} from '../../stylesheets/layout';
+import {Row, topDivider} from '../../stylesheets/layout';
 import {RowTitle} from '../../stylesheets/typography';
 import {Icon, type IconComponent} from '../generic/Icon';
 import {Spinner} from '../generic/Spinner';
@@ -17,8 +16,7 @@ interface ToolbarAction {
 
 const Toolbar = styled(Row)`
   margin: 8px -12px -12px;
-  border-top-width: ${StyleSheet.hairlineWidth}px;
-  border-top-color: ${({theme}) => theme.colors.divider};
+  ${topDivider}
 `;
 
 const ToolbarButton = styled(Touchable)`

@@ -1,11 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
-import styled from 'styled-components/native';
-import {bottomDivider, FlexColumn} from '../../stylesheets/layout';
+import {FlexColumn} from '../../stylesheets/layout';
 import {CaptionText, RowTitle} from '../../stylesheets/typography';
+import {DisclosureIcon} from './DisclosureIcon';
 import {Icon, type IconComponent} from './Icon';
-import {Touchable} from './Touchable';
+import {RowButton} from './RowButton';
 
 interface ListRowProps {
   title: string;
@@ -19,16 +18,7 @@ interface ListRowProps {
   onPress(): void;
 }
 
-const Container = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  min-height: 56px;
-  padding: 10px 0px;
-  ${bottomDivider}
-`;
-
-/** A menu row over a hairline. Its parent provides the horizontal padding. */
+/** A row of a menu or of a list of options. */
 export function ListRow({
   title,
   subtitle,
@@ -40,7 +30,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isRadio = isSelected !== undefined;
   return (
-    <Container
+    <RowButton
       role={isRadio ? 'radio' : 'button'}
       aria-checked={isSelected}
       onPress={() => onPress()}>
@@ -57,7 +47,7 @@ export function ListRow({
       </FlexColumn>
       {trailing}
       {isSelected && <Icon icon={Check} />}
-      {!isRadio && <Icon icon={ChevronRight} color="outline" size={20} />}
-    </Container>
+      {!isRadio && <DisclosureIcon />}
+    </RowButton>
   );
 }

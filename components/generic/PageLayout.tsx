@@ -1,8 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled, {ThemeProvider} from 'styled-components/native';
-import {FlexColumn, Page} from '../../stylesheets/layout';
+import {FlexColumn, Page, topDivider} from '../../stylesheets/layout';
 import {PAGE_PADDING} from '../../stylesheets/metrics';
 import {createFixedBarTheme} from '../../stylesheets/themes';
 import {PageTitle} from '../../stylesheets/typography';
@@ -36,8 +35,7 @@ const KeyboardAvoidingBody = styled.KeyboardAvoidingView.attrs({
 const Footer = styled.View`
   gap: 8px;
   padding: 10px ${PAGE_PADDING}px;
-  border-top-width: ${StyleSheet.hairlineWidth}px;
-  border-top-color: ${({theme}) => theme.colors.divider};
+  ${topDivider}
 `;
 
 /** The header, body and footer shared by `Screen` and `ModalScreen`. */

@@ -15,6 +15,7 @@ import {
   TextInput,
   View,
 } from 'react-native';
+import {clampValue} from '../../models/numeric-range';
 import {PAGE_PADDING} from '../../stylesheets/metrics';
 
 type ScrollIntoView = (view: Pick<HostInstance, 'measureLayout'>) => void;
@@ -74,10 +75,7 @@ export function PageScrollView({
       view.measureLayout(contentRef.current, (_left, top, _width, height) => {
         const minOffset = top + height + SCROLL_MARGIN - viewport.height;
         const maxOffset = top - SCROLL_MARGIN;
-        const offset = Math.min(
-          Math.max(viewport.offset, minOffset),
-          maxOffset,
-        );
+        const offset = clampValue(viewport.offset, minOffset, maxOffset);
         scrollViewRef.current?.scrollTo({
           y: Math.max(offset, 0),
           animated: false,

@@ -3,6 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import {type ReactElement, useEffect, useState} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import styled from 'styled-components/native';
+import type {PhotoSize} from '../../services/photo-file-service';
 import {BORDER_RADIUS} from '../../stylesheets/metrics';
 import {useObservations, useSyncStatus} from '../app-context';
 import {Icon} from './Icon';
@@ -10,7 +11,7 @@ import {Icon} from './Icon';
 interface PhotoProps {
   observationId: string;
   photoId: string;
-  size: 'thumbnail' | 'full';
+  size: PhotoSize;
   /** Must give the photo its dimensions. */
   style?: StyleProp<ViewStyle>;
 }

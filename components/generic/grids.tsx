@@ -1,6 +1,7 @@
 import {Children, type ReactElement} from 'react';
 import {useWindowDimensions, type ViewProps} from 'react-native';
 import styled from 'styled-components/native';
+import {clampValue} from '../../models/numeric-range';
 import {PAGE_PADDING} from '../../stylesheets/metrics';
 
 type GridProps = Pick<ViewProps, 'role' | 'aria-label' | 'children'>;
@@ -41,7 +42,7 @@ function useColumnCount(minCellWidth: number, maxCount: number): number {
   const fittingCount = Math.floor(
     (width - 2 * PAGE_PADDING + GAP) / (minCellWidth * fontScale + GAP),
   );
-  return Math.min(Math.max(fittingCount, 1), maxCount);
+  return clampValue(fittingCount, 1, maxCount);
 }
 
 /** Fills the page's width with as many equal columns as fit. */

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,16 +7,16 @@ import {
   type ActiveNest,
   listNestsNeedingAttention,
 } from '../../models/nest-selection';
-import {bottomDivider, FlexColumn, Row} from '../../stylesheets/layout';
+import {FlexColumn, Row} from '../../stylesheets/layout';
 import {
   CaptionText,
   RowTitle,
   SectionTitle,
 } from '../../stylesheets/typography';
 import {Button} from '../generic/Button';
-import {Icon} from '../generic/Icon';
+import {DisclosureIcon} from '../generic/DisclosureIcon';
+import {RowButton} from '../generic/RowButton';
 import {StatusLabel} from '../generic/StatusLabel';
-import {Touchable} from '../generic/Touchable';
 import {useCanExcavate} from './use-can-excavate';
 import {useNestHistories} from './use-nest-histories';
 import {useNestNameFormatter} from './use-nest-name-formatter';
@@ -26,14 +25,6 @@ import {useToday} from './use-today';
 
 const INITIAL_ROW_COUNT = 5;
 const ROW_COUNT_INCREMENT = 20;
-
-const RowButton = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 8px;
-  padding: 10px 0px;
-  ${bottomDivider}
-`;
 
 const TitleLine = styled(Row)`
   column-gap: 10px;
@@ -55,7 +46,7 @@ function NestRow({
         </TitleLine>
         <CaptionText>{schedule}</CaptionText>
       </FlexColumn>
-      <Icon icon={ChevronRight} color="outline" size={20} />
+      <DisclosureIcon />
     </RowButton>
   );
 }

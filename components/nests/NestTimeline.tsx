@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Egg from 'lucide-react-native/icons/egg';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +11,7 @@ import {
   RowTitle,
   SectionTitle,
 } from '../../stylesheets/typography';
+import {DisclosureIcon} from '../generic/DisclosureIcon';
 import {Icon, type IconComponent} from '../generic/Icon';
 import {Touchable} from '../generic/Touchable';
 import {ICON_BY_TYPE} from '../generic/type-icons';
@@ -67,9 +67,7 @@ function EventRow({
         <RowTitle>{title}</RowTitle>
         <CaptionText>{caption}</CaptionText>
       </FlexColumn>
-      {observationId ? (
-        <Icon icon={ChevronRight} color="outline" size={20} />
-      ) : null}
+      {observationId ? <DisclosureIcon /> : null}
     </Row>
   );
   return observationId ? (

@@ -1,8 +1,6 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Tag from 'lucide-react-native/icons/tag';
 import {type ReactElement, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
 import {
   computeGrowth,
@@ -12,10 +10,10 @@ import {
   type LengthMeasurement,
   type Sighting,
 } from '../../models/tagged-turtles';
-import {FlexColumn, Row} from '../../stylesheets/layout';
+import {FlexColumn, Row, topDivider} from '../../stylesheets/layout';
 import {BodyText, RowTitle} from '../../stylesheets/typography';
 import {useObservations} from '../app-context';
-import {Icon} from '../generic/Icon';
+import {DisclosureIcon} from '../generic/DisclosureIcon';
 import {Notice} from '../generic/Notice';
 import {Touchable} from '../generic/Touchable';
 import {useFormatters} from '../generic/use-formatters';
@@ -33,8 +31,7 @@ const MAX_ROW_COUNT = 4;
 
 const SightingButton = styled(Touchable)`
   justify-content: center;
-  border-top-width: ${StyleSheet.hairlineWidth}px;
-  border-top-color: ${({theme}) => theme.colors.divider};
+  ${topDivider}
 `;
 
 const SightingList = styled.View`
@@ -58,7 +55,7 @@ function SightingRow({
         </BodyText>
       </FlexColumn>
       <RowTitle>{formatKeyFigure(sighting)}</RowTitle>
-      {onOpen && <Icon icon={ChevronRight} color="outline" size={20} />}
+      {onOpen && <DisclosureIcon />}
     </Row>
   );
   return onOpen ? (

@@ -1,10 +1,9 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactElement, ReactNode} from 'react';
 import styled from 'styled-components/native';
-import {bottomDivider, Row} from '../../stylesheets/layout';
+import {Row} from '../../stylesheets/layout';
 import {RowTitle} from '../../stylesheets/typography';
-import {Icon} from '../generic/Icon';
-import {Touchable} from '../generic/Touchable';
+import {DisclosureIcon} from '../generic/DisclosureIcon';
+import {RowButton} from '../generic/RowButton';
 import {WrappingColumn} from '../generic/WrappingColumn';
 
 interface IllustratedRowProps {
@@ -21,14 +20,6 @@ const Content = styled(Row)`
   flex: 1;
 `;
 
-const Container = styled(Touchable)`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  padding: 10px 0px;
-  ${bottomDivider}
-`;
-
 export function IllustratedRow({
   illustration,
   title,
@@ -36,7 +27,7 @@ export function IllustratedRow({
   onPress,
 }: IllustratedRowProps): ReactElement {
   return (
-    <Container onPress={onPress}>
+    <RowButton onPress={onPress}>
       <Content $gap={12} $wrap>
         {illustration}
         <WrappingColumn minWidth={MIN_TEXT_WIDTH} $gap={3}>
@@ -44,7 +35,7 @@ export function IllustratedRow({
           {children}
         </WrappingColumn>
       </Content>
-      <Icon icon={ChevronRight} color="outline" size={20} />
-    </Container>
+      <DisclosureIcon />
+    </RowButton>
   );
 }

@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
-import {type NumericRange, SPECIES_BY_CODE} from '../../models/species';
+import type {NumericRange} from '../../models/numeric-range';
+import {SPECIES_BY_CODE} from '../../models/species';
 import type {KnownSpeciesCode} from '../../models/species-codes';
 
 type MeasurementText = Record<

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
-import type {SyncProgress} from '../../stores/store-types';
+import type {SyncProgress} from '../../models/sync-progress';
 import {Column, Row} from '../../stylesheets/layout';
 import {BodyText, PageTitle, RowTitle} from '../../stylesheets/typography';
 import {PulsingLogo} from '../onboarding/PulsingLogo';

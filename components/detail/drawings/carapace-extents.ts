@@ -1,4 +1,4 @@
-import type {NumericRange} from '../../../models/species';
+import type {NumericRange} from '../../../models/numeric-range';
 import type {SpeciesCode} from '../../../models/species-codes';
 
 /** Where the carapace starts and ends on each illustration's midline, as fractions of its height. */

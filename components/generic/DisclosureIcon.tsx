@@ -1,0 +1,8 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type {ReactElement} from 'react';
+import {Icon} from './Icon';
+
+/** Marks a row that opens another page. */
+export function DisclosureIcon(): ReactElement {
+  return <Icon icon={ChevronRight} color="outline" size={20} />;
+}
