@@ -1,7 +1,10 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {type Metrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {AppNavigator} from './components';
-import {AppContext, type AppContextValue} from './components/app-context';
+import {
+  RuntimeContext,
+  type RuntimeContextValue,
+} from './components/app-context';
 import type {AppDependencies} from './components/app-dependencies';
 import {AppearanceProvider} from './components/generic/AppearanceProvider';
 import {ToastProvider} from './components/generic/Toast';
@@ -20,7 +23,7 @@ export default function App({
   dependencies,
   initialMetrics,
 }: AppProps): ReactElement {
-  const [context, setContext] = useState<AppContextValue>();
+  const [context, setContext] = useState<RuntimeContextValue>();
   const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
@@ -44,7 +47,7 @@ export default function App({
   return (
     <SafeAreaProvider initialMetrics={initialMetrics}>
       {context ? (
-        <AppContext value={context}>
+        <RuntimeContext value={context}>
           <TranslationProvider>
             <AppearanceProvider>
               <ToastProvider>
@@ -52,7 +55,7 @@ export default function App({
               </ToastProvider>
             </AppearanceProvider>
           </TranslationProvider>
-        </AppContext>
+        </RuntimeContext>
       ) : (
         <LaunchScreen
           localeProvider={dependencies.localeProvider}

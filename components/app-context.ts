@@ -9,28 +9,28 @@ import type {
 } from '../stores/store-types';
 import type {AppDependencies} from './app-dependencies';
 
-export interface AppContextValue {
+export interface RuntimeContextValue {
   dependencies: AppDependencies;
   stores: AppStores;
 }
 
-export const AppContext = createContext<AppContextValue | null>(null);
+export const RuntimeContext = createContext<RuntimeContextValue | null>(null);
 
-function useAppContext(): AppContextValue {
-  const context = useContext(AppContext);
+function useRuntimeContext(): RuntimeContextValue {
+  const context = useContext(RuntimeContext);
   if (!context) {
-    throw new Error('AppContext has no provider above this component');
+    throw new Error('RuntimeContext has no provider above this component');
   }
   return context;
 }
 
 export function useDependencies(): AppDependencies {
-  return useAppContext().dependencies;
+  return useRuntimeContext().dependencies;
 }
 
 /** For reading state in callbacks without subscribing to it. */
 export function useStores(): AppStores {
-  return useAppContext().stores;
+  return useRuntimeContext().stores;
 }
 
 export function useSettings<Slice>(

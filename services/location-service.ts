@@ -56,11 +56,11 @@ function createFreshnessFilter(
 }
 
 interface Watch {
-  stop: Unsubscribe;
+  stopWatch: Unsubscribe;
   restartTimer(): void;
 }
 
-/** Reports valid, fresh fixes until `stop`. The provider may call back synchronously. */
+/** Reports valid, fresh fixes until `stopWatch`. The provider may call back synchronously. */
 function startWatch(
   {locationProvider, clock}: LocationDependencies,
   onLocation: (location: GpsLocation, watch: Watch) => void,
@@ -71,7 +71,7 @@ function startWatch(
   let cancelTimer: Unsubscribe | undefined;
   let unsubscribe: Unsubscribe | undefined;
   const watch: Watch = {
-    stop() {
+    stopWatch() {
       isStopped = true;
       cancelTimer?.();
       unsubscribe?.();
@@ -101,9 +101,9 @@ function startWatch(
     },
   );
   if (isStopped) {
-    watch.stop();
+    watch.stopWatch();
   }
-  return watch.stop;
+  return watch.stopWatch;
 }
 
 interface AcquisitionListener {
@@ -128,12 +128,12 @@ export function acquireLocation(
       bestAccuracyM = location.accuracyM;
       listener.onLocation(location);
       if (bestAccuracyM <= TARGET_ACCURACY_M) {
-        watch.stop();
+        watch.stopWatch();
         listener.onFinish(null);
       }
     },
     (code, watch) => {
-      watch.stop();
+      watch.stopWatch();
       listener.onFinish(bestAccuracyM === Infinity ? code : null);
     },
   );

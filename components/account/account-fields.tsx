@@ -29,7 +29,7 @@ export function EmailField({form}: {form: AccountForm<'email'>}): ReactElement {
       onSubmitEditing={() =>
         form.passwordInputRef.current
           ? form.passwordInputRef.current.focus()
-          : form.submit()
+          : form.submitForm()
       }
       {...form.bindField('email')}
     />
@@ -62,7 +62,7 @@ export function PasswordField({
       autoComplete={isNew ? 'new-password' : 'current-password'}
       autoCapitalize="none"
       autoCorrect={false}
-      onSubmitEditing={isNew ? undefined : form.submit}
+      onSubmitEditing={isNew ? undefined : form.submitForm}
       trailing={
         <IconButton
           icon={isVisible ? EyeOff : Eye}
@@ -124,7 +124,7 @@ export function SubmitButton({
       {form.errorMessage ? (
         <Notice severity="error" message={form.errorMessage} />
       ) : null}
-      <Button label={label} isBusy={form.isBusy} onPress={form.submit} />
+      <Button label={label} isBusy={form.isBusy} onPress={form.submitForm} />
     </>
   );
 }

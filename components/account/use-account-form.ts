@@ -25,7 +25,7 @@ export interface AccountForm<FieldName extends string> {
   bindField(name: FieldName): FieldBinding;
   /** Lets the e-mail field pass the focus on. */
   passwordInputRef: RefObject<TextInput | null>;
-  submit(): void;
+  submitForm(): void;
   isBusy: boolean;
   /** As `isBusy`, but current between renders too. */
   isRequestPendingRef: RefObject<boolean>;
@@ -83,7 +83,7 @@ export function useAccountForm<FieldName extends string, Body>({
       onChangeText: text => formik.setFieldValue(name, text),
     }),
     passwordInputRef,
-    submit: () => {
+    submitForm: () => {
       if (!formik.isSubmitting) {
         formik.submitForm();
       }

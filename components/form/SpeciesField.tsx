@@ -21,7 +21,7 @@ interface SpeciesFieldProps {
   regionCode: string | null;
 }
 
-type IdentificationSubject = Pick<
+type IdentificationRequest = Pick<
   ComponentProps<typeof IdentificationModal>,
   'subject' | 'initialTrack'
 >;
@@ -38,7 +38,9 @@ const HelpButton = styled(Touchable)`
   padding: 20px 0px 6px;
 `;
 
-function getIdentificationSubject(values: FormValues): IdentificationSubject {
+function createIdentificationRequest(
+  values: FormValues,
+): IdentificationRequest {
   const {widthCm, pattern} = parseValidDetails(values);
   return {
     subject:
@@ -63,7 +65,7 @@ export const SpeciesField = memo(
       selectedCode !== 'unknown',
     );
     const [identification, setIdentification] =
-      useState<IdentificationSubject | null>(null);
+      useState<IdentificationRequest | null>(null);
     const label = t('fields.labels.speciesCode');
     const selectSpecies = (speciesCode: SpeciesCode): void => {
       setIdentification(null);
@@ -75,7 +77,7 @@ export const SpeciesField = memo(
         labelAccessory={
           <HelpButton
             onPress={() =>
-              setIdentification(getIdentificationSubject(getValues()))
+              setIdentification(createIdentificationRequest(getValues()))
             }>
             <Icon icon={ScanSearch} size={18} />
             <BodyText $color="primary">{t('identification.title')}</BodyText>

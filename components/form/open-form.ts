@@ -8,7 +8,7 @@ import {
 import {buildNestHistories} from '../../models/nest-history';
 import {canWriteObservationType} from '../../models/roles';
 import type {ObservationsState, UnfinishedForm} from '../../stores/store-types';
-import type {AppContextValue} from '../app-context';
+import type {RuntimeContextValue} from '../app-context';
 import type {ObservationFormParams} from '../navigation-types';
 
 type OpenFormResult =
@@ -38,7 +38,7 @@ function fillFromSource(
 /** Resolves the route's parameters to the form's initial values. */
 export function openForm(
   params: ObservationFormParams,
-  {dependencies, stores}: AppContextValue,
+  {dependencies, stores}: RuntimeContextValue,
 ): OpenFormResult {
   const {unfinishedForm, findForm} = stores.unfinishedForm.getState();
   const observations = stores.observations.getState();

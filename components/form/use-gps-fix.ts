@@ -18,7 +18,7 @@ interface GpsFix {
   requestFix(): void;
 }
 
-function getErrorCode(acquisition: Acquisition): LocationFailureCode | null {
+function getFailureCode(acquisition: Acquisition): LocationFailureCode | null {
   return acquisition.status === 'idle' ? acquisition.errorCode : null;
 }
 
@@ -44,14 +44,14 @@ export function useGpsFix(photoCount: number): GpsFix {
   useEffect(() => {
     if (needsAutomaticFix(getValues(), dependencies.clock.getTimeMs())) {
       setAcquisition(current =>
-        getErrorCode(current) === 'timeout' ? {status: 'searching'} : current,
+        getFailureCode(current) === 'timeout' ? {status: 'searching'} : current,
       );
     }
   }, [dependencies, getValues, photoCount]);
 
   return {
     isSearching: acquisition.status === 'searching',
-    errorCode: getErrorCode(acquisition),
+    errorCode: getFailureCode(acquisition),
     requestFix() {
       updateValues(values => ({...values, isGpsRequested: true}));
       setAcquisition({status: 'searching'});

@@ -5,8 +5,8 @@ import {FlexColumn, Page, topDivider} from '../../stylesheets/layout';
 import {PAGE_PADDING} from '../../stylesheets/metrics';
 import {createFixedBarTheme} from '../../stylesheets/themes';
 import {PageTitle} from '../../stylesheets/typography';
-import {AppHeader} from './AppHeader';
 import {PageScrollView} from './PageScrollView';
+import {WordmarkBar} from './WordmarkBar';
 
 export interface PageLayoutProps {
   /** Shown at the top of a scrollable page. */
@@ -51,7 +51,7 @@ export function PageLayout({
   const {bottom} = useSafeAreaInsets();
   return (
     <InsetPage $insetBottom={hasTabBar ? 0 : bottom}>
-      <AppHeader startAction={startAction} endAction={endAction} />
+      <WordmarkBar startAction={startAction} endAction={endAction} />
       <KeyboardAvoidingBody>
         <FlexColumn>
           {isScrollable ? (

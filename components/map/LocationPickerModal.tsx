@@ -22,8 +22,9 @@ import {InteractiveMap} from './InteractiveMap';
 import {MapFrame} from './MapFrame';
 import {PinMarker} from './MapMarkers';
 import {useCoordinateFormatter} from './use-coordinate-formatter';
+import {useDataResolutionM} from './use-data-resolution';
 import {useDistanceFormatter} from './use-distance-formatter';
-import {useDataResolutionM, useMapSource} from './use-map-source';
+import {useMapSource} from './use-map-source';
 
 /** A tap on a map that is too coarse for a pin also zooms in, by this many levels. */
 const TAP_ZOOM_DELTA = 3;

@@ -1,16 +1,8 @@
 import {useEffect, useState} from 'react';
 import {Platform} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import type {MapCamera} from '../../models/map-camera';
-import {getCoastlineResolutionM} from '../../models/map-pin';
-import {
-  findTileResolutionM,
-  pruneTileCache,
-} from '../../services/tile-cache-service';
+import {pruneTileCache} from '../../services/tile-cache-service';
 import {useDependencies, useSyncStatus} from '../app-context';
-
-/** The map view does not report when a tile has loaded, so its cache is polled. */
-const TILE_POLL_INTERVAL_MS = 400;
 
 /** The vendor of the map SDK, which also runs under custom tiles. */
 export const SDK_VENDOR_NAME = Platform.OS === 'ios' ? 'Apple' : 'Google';
@@ -65,39 +57,4 @@ export function useMapSource(): MapSource {
     isDetailRequested,
     setIsDetailRequested,
   };
-}
-
-/** The resolution of the data that is shown at the view's centre. */
-export function useDataResolutionM(
-  {kind}: MapSource,
-  camera: MapCamera,
-): number {
-  const {clock, tileStore} = useDependencies();
-  const [tileResolutionM, setTileResolutionM] = useState<number | null>(null);
-
-  useEffect(() => {
-    if (kind !== 'tiles') {
-      setTileResolutionM(null);
-      return;
-    }
-    let isCurrent = true;
-    const pollCache = async (): Promise<void> => {
-      const resolutionM = await findTileResolutionM(tileStore, camera).catch(
-        () => null,
-      );
-      if (isCurrent) {
-        setTileResolutionM(resolutionM);
-        cancelTimer = clock.startTimer(pollCache, TILE_POLL_INTERVAL_MS);
-      }
-    };
-    let cancelTimer = clock.startTimer(pollCache, TILE_POLL_INTERVAL_MS / 4);
-    return () => {
-      isCurrent = false;
-      cancelTimer();
-    };
-  }, [kind, camera, clock, tileStore]);
-
-  return kind === 'platform'
-    ? 0
-    : (tileResolutionM ?? getCoastlineResolutionM(camera));
 }

@@ -1,5 +1,5 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
-import * as appHeaderModule from '../../components/generic/AppHeader';
+import * as wordmarkBarModule from '../../components/generic/WordmarkBar';
 import * as inputBoxModule from '../../components/generic/InputBox';
 import * as labeledFieldModule from '../../components/generic/LabeledField';
 import * as buttonModule from '../../components/generic/Button';
@@ -139,7 +139,7 @@ describe('render counts', () => {
         InputBox: jest.spyOn(inputBoxModule, 'InputBox'),
         LabeledField: jest.spyOn(labeledFieldModule, 'LabeledField'),
         Button: jest.spyOn(buttonModule, 'Button'),
-        AppHeader: jest.spyOn(appHeaderModule, 'AppHeader'),
+        WordmarkBar: jest.spyOn(wordmarkBarModule, 'WordmarkBar'),
       };
       const app = await openNewForm(type, {
         role: 'scientist',
@@ -159,7 +159,7 @@ describe('render counts', () => {
       expect(renderCounts).toEqual({
         ...expectedCounts,
         Button: 0,
-        AppHeader: 0,
+        WordmarkBar: 0,
       });
       expect(spies.InputBox.mock.calls[0][0]).toMatchObject({
         label,

@@ -7,7 +7,7 @@ import Wordmark from '../../assets/brand/wordmark.svg';
 import {Row} from '../../stylesheets/layout';
 import {createBrandTheme} from '../../stylesheets/themes';
 
-interface AppHeaderProps {
+interface WordmarkBarProps {
   /** One `IconButton` on each side: more do not fit beside the wordmark at 320 dp. */
   startAction?: ReactNode;
   endAction?: ReactNode;
@@ -23,10 +23,10 @@ const Side = styled(Row)`
   flex: 1;
 `;
 
-export function AppHeader({
+export function WordmarkBar({
   startAction,
   endAction,
-}: AppHeaderProps): ReactElement {
+}: WordmarkBarProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
