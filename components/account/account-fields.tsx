@@ -84,13 +84,11 @@ export function ScientistFields({
   form: AccountForm<'institution' | 'justification'>;
 }): ReactElement {
   const {t} = useTranslation();
-  const justification = form.bindField('justification');
-  const [initialText] = useState(justification.value);
   return (
     <>
       <DiscardGuard
         form={form}
-        isChanged={justification.value !== initialText}
+        isChanged={form.isFieldChanged('justification')}
       />
       <BodyText>{t('account.scientist.intro')}</BodyText>
       <TextField
@@ -105,7 +103,7 @@ export function ScientistFields({
           min: MIN_JUSTIFICATION_LENGTH,
           max: MAX_JUSTIFICATION_LENGTH,
         })}
-        {...justification}
+        {...form.bindField('justification')}
       />
     </>
   );

@@ -25,6 +25,7 @@ export interface AccountForm<FieldName extends string> {
   bindField(name: FieldName): FieldBinding;
   /** Lets the e-mail field pass the focus on. */
   passwordInputRef: RefObject<TextInput | null>;
+  isFieldChanged(name: FieldName): boolean;
   submitForm(): void;
   isBusy: boolean;
   /** As `isBusy`, but current between renders too. */
@@ -83,6 +84,7 @@ export function useAccountForm<FieldName extends string, Body>({
       onChangeText: text => formik.setFieldValue(name, text),
     }),
     passwordInputRef,
+    isFieldChanged: name => formik.values[name] !== formik.initialValues[name],
     submitForm: () => {
       if (!formik.isSubmitting) {
         formik.submitForm();

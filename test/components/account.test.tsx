@@ -95,6 +95,9 @@ describe('signing up as a scientist', () => {
     await pressControl('Create account');
     expect(screen.getByText(/Your account is ready/)).toBeVisible();
     expect(screen.getByText(/The server is unavailable/)).toBeVisible();
+    await pressControl('Back');
+    expect(screen.getByText('Your request has not been sent.')).toBeVisible();
+    await pressControl('Cancel');
 
     unsubscribe();
     app.fakeApi.setNetworkMode('online');
