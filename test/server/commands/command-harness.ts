@@ -21,7 +21,7 @@ export let directory: string;
 
 beforeEach(async () => {
   directory = createTemporaryDirectory();
-  server = await startTestServer();
+  server = await startTestServer({getNowMs: () => Date.parse('2027-01-01')});
   user = await signUpUser(server);
   server.setRole(user.email, 'scientist');
 });
