@@ -1,16 +1,20 @@
 import {randomUUID} from 'node:crypto';
 import type {Database} from 'better-sqlite3';
 import type {FastifyBaseLogger} from 'fastify';
+import {LruMap} from 'toad-cache';
 import type {Settings} from './config';
 import {lockDataDirectory} from './data-directory';
 import {openAndMigrateDatabase} from './database/open-database';
 import {WalTruncator} from './database/wal-truncator';
 import {WriteQueue} from './database/write-queue';
+import {WriterThread} from './database/writer-thread';
 import {createKeyedHashFunction, type KeyedHashFunction} from './keyed-hash';
 import {OperatorError} from './operator-error';
 import type {PasswordHasher} from './password-hasher';
 import {PhotoStore} from './photos/photo-store';
 import {getOrInsertMetadata} from './repositories/metadata-repository';
+
+const OWNER_ID_CACHE_CAPACITY = 1000;
 
 interface ServerDependencies {
   settings: Settings;
@@ -26,10 +30,18 @@ export interface ServerContext extends ServerDependencies {
   walTruncator: WalTruncator;
   photoStore: PhotoStore;
   computeKeyedHash: KeyedHashFunction;
+  /** Saves an HMAC per request. The key is a user id. */
+  ownerIdCache: LruMap<Buffer>;
   /** Verified for an unknown address, so that its login costs the same work. */
   dummyPasswordHash: string;
-  close(): void;
+  close(): Promise<void>;
 }
+
+/** The part of the context that the writer thread also has. */
+export type WriteContext = Pick<
+  ServerContext,
+  'settings' | 'database' | 'writeQueue'
+>;
 
 /** Under another secret every user would lose access to their records. */
 function assertSecretMatches(
@@ -53,7 +65,9 @@ export async function openServerContext(
   const computeKeyedHash = createKeyedHashFunction(settings.OWNER_ID_SECRET);
   const releaseLock = lockDataDirectory(settings.DATA_DIR);
   let database: Database | undefined;
-  const close = (): void => {
+  const writerThread = new WriterThread(settings, logger);
+  const close = async (): Promise<void> => {
+    await writerThread.stop();
     database?.close();
     releaseLock();
   };
@@ -65,15 +79,16 @@ export async function openServerContext(
     return {
       ...dependencies,
       database,
-      writeQueue: new WriteQueue(database),
+      writeQueue: new WriteQueue(database, writerThread),
       walTruncator: new WalTruncator(database, logger),
       photoStore,
       computeKeyedHash,
+      ownerIdCache: new LruMap(OWNER_ID_CACHE_CAPACITY),
       dummyPasswordHash: await passwordHasher.hashPassword(randomUUID()),
       close,
     };
   } catch (error) {
-    close();
+    await close();
     throw error;
   }
 }

@@ -47,7 +47,7 @@ export async function createServer(
   app.addHook('onReady', async () => jobs.forEach(job => job.start()));
   app.addHook('onClose', async () => {
     await Promise.all(jobs.map(job => job.stop()));
-    context.close();
+    await context.close();
   });
   registerRoutes(app, context);
   await app.ready();

@@ -2,7 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import fastify, {LogController} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import helmet from 'helmet';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {MAX_JSON_BODY_BYTES} from '../../models/limits';
 import {parseRequestInput} from '../../models/request-validation';
 import type {Settings} from '../config';
@@ -20,12 +20,15 @@ import type {ApiServer} from './types';
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
 function configureSchemas(app: ApiServer): void {
-  app.setValidatorCompiler<z.ZodType>(({schema}) => input => {
-    try {
-      return {value: parseRequestInput(schema, input)};
-    } catch (error) {
-      return {error: error as Error};
-    }
+  app.setValidatorCompiler<z.ZodType>(({schema}) => {
+    const compiledSchema = z.compile(schema);
+    return input => {
+      try {
+        return {value: parseRequestInput(compiledSchema, input)};
+      } catch (error) {
+        return {error: error as Error};
+      }
+    };
   });
   // Response schemas type the handlers and the OpenAPI file. Stored data is not
   // validated again on its way out, so a stricter rule never hides an old record.

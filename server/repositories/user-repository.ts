@@ -12,6 +12,13 @@ interface Account {
 }
 
 type AccountRow = User & Omit<Account, 'user'>;
+type UserRow = [
+  id: string,
+  role: User['role'],
+  language: User['language'],
+  homeRegion: User['homeRegion'],
+  createdAt: string,
+];
 
 const USER_COLUMNS =
   'id, role, language, home_region AS homeRegion, created_at AS createdAt';
@@ -54,7 +61,15 @@ export function findUserByTokenHash(
   database: Database,
   tokenHash: Buffer,
 ): User | undefined {
-  return getStatement<User>(database, SELECT_USER_BY_TOKEN).get(tokenHash);
+  // Runs twice per write, and the driver builds an array faster than an object.
+  const row = getStatement<UserRow>(database, SELECT_USER_BY_TOKEN)
+    .raw()
+    .get(tokenHash);
+  if (!row) {
+    return undefined;
+  }
+  const [id, role, language, homeRegion, createdAt] = row;
+  return {id, role, language, homeRegion, createdAt};
 }
 
 export function insertAccount(

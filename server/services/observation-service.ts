@@ -11,7 +11,7 @@ import {
   acceptObservation,
   assertCanReplace,
 } from '../../models/observation-rules';
-import type {ServerContext} from '../context';
+import type {ServerContext, WriteContext} from '../context';
 import {
   findObservationRecord,
   insertObservation,
@@ -29,13 +29,25 @@ import {eraseObservation, removePhotoFiles} from './erasure-service';
 import {allocateChange, RECORD_BYTE_COUNT} from './quota-service';
 import {commitAsUser, type Session} from './session-service';
 
+/** On the writer thread, the session's buffers arrive as `Uint8Array`. */
+export interface CreationTask {
+  session: Session;
+  body: ObservationPayload;
+  nowMs: number;
+}
+
+interface CreationResult {
+  observation: StoredObservation;
+  isCreated: boolean;
+}
+
 function rejectUnknownObservation(): never {
   throw new ApiError('not_found', 'The user has no observation with this id');
 }
 
 /** Returns undefined for an unused id, and throws `not_found` for another owner's. */
 function findOwnRecord(
-  {database}: ServerContext,
+  {database}: WriteContext,
   {ownerId}: Session,
   id: string,
 ): ObservationRecord | undefined {
@@ -68,28 +80,47 @@ function sumByteCounts(files: PhotoFile[]): number {
   return files.reduce((sum, file) => sum + file.byteCount, 0);
 }
 
+function executeCreation(
+  context: WriteContext,
+  {session, body, nowMs}: CreationTask,
+): CreationResult {
+  const {database} = context;
+  const payload = acceptObservation(body, nowMs);
+  const record = findOwnRecord(context, session, payload.id);
+  if (record) {
+    return {observation: requireContent(record), isCreated: false};
+  }
+  const change = allocateChange(context, session.ownerId, RECORD_BYTE_COUNT);
+  const rowId = insertObservation(database, change, payload);
+  upsertPhotos(database, rowId, payload.photos);
+  const photos = payload.photos.map(photo => ({...photo, remoteKey: null}));
+  return {
+    observation: {...payload, photos, revision: 1, deleted: false},
+    isCreated: true,
+  };
+}
+
+/** Runs on the main thread or, under load, on the writer thread. */
+export function commitCreation(
+  context: WriteContext,
+  task: CreationTask,
+): Promise<CreationResult> {
+  const {session} = task;
+  return commitAsUser(
+    context,
+    session,
+    () => executeCreation(context, task),
+    task,
+  );
+}
+
 /** For a known id, writes nothing and returns the stored observation. */
 export function createObservation(
   context: ServerContext,
   session: Session,
   body: ObservationPayload,
-): Promise<{observation: StoredObservation; isCreated: boolean}> {
-  const {database} = context;
-  const payload = acceptObservation(body, context.getNowMs());
-  return commitAsUser(context, session, () => {
-    const record = findOwnRecord(context, session, payload.id);
-    if (record) {
-      return {observation: requireContent(record), isCreated: false};
-    }
-    const change = allocateChange(context, session.ownerId, RECORD_BYTE_COUNT);
-    const rowId = insertObservation(database, change, payload);
-    upsertPhotos(database, rowId, payload.photos);
-    const photos = payload.photos.map(photo => ({...photo, remoteKey: null}));
-    return {
-      observation: {...payload, photos, revision: 1, deleted: false},
-      isCreated: true,
-    };
-  });
+): Promise<CreationResult> {
+  return commitCreation(context, {session, body, nowMs: context.getNowMs()});
 }
 
 export async function replaceObservation(

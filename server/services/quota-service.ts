@@ -1,5 +1,5 @@
 import {ApiError} from '../../models/api-errors';
-import type {ServerContext} from '../context';
+import type {WriteContext} from '../context';
 import type {Change} from '../repositories/observation-repository';
 import {advanceOwnerCounters} from '../repositories/owner-repository';
 
@@ -13,7 +13,7 @@ export const RECORD_BYTE_COUNT = 2048;
  * storage. A change that adds no bytes is never refused. Must run inside a write.
  */
 export function allocateChange(
-  {database, settings}: ServerContext,
+  {database, settings}: WriteContext,
   ownerId: Buffer,
   byteCountDelta: number,
   limitMib = settings.STORAGE_LIMIT_MIB,

@@ -1,7 +1,7 @@
 import {hash, randomBytes} from 'node:crypto';
 import type {User} from '../../models/account';
 import {ApiError} from '../../models/api-errors';
-import type {ServerContext} from '../context';
+import type {ServerContext, WriteContext} from '../context';
 import {deleteToken, insertToken} from '../repositories/token-repository';
 import {findUserByTokenHash} from '../repositories/user-repository';
 
@@ -17,7 +17,7 @@ function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
 }
 
-function requireUser({database}: ServerContext, tokenHash: Buffer): User {
+function requireUser({database}: WriteContext, tokenHash: Buffer): User {
   const user = findUserByTokenHash(database, tokenHash);
   if (!user) {
     throw new ApiError(
@@ -28,17 +28,25 @@ function requireUser({database}: ServerContext, tokenHash: Buffer): User {
   return user;
 }
 
+function getOwnerId(
+  {ownerIdCache, computeKeyedHash}: ServerContext,
+  userId: string,
+): Buffer {
+  let ownerId = ownerIdCache.get(userId);
+  if (!ownerId) {
+    ownerId = computeKeyedHash('owner-id', userId);
+    ownerIdCache.set(userId, ownerId);
+  }
+  return ownerId;
+}
+
 export function authenticateToken(
   context: ServerContext,
   token: string,
 ): Session {
   const tokenHash = hashToken(token);
   const user = requireUser(context, tokenHash);
-  return {
-    user,
-    tokenHash,
-    ownerId: context.computeKeyedHash('owner-id', user.id),
-  };
+  return {user, tokenHash, ownerId: getOwnerId(context, user.id)};
 }
 
 /** Must run inside a write. */
@@ -60,11 +68,13 @@ export function revokeSession(
  * because the account can be deleted while the request body is in transit.
  */
 export function commitAsUser<Result>(
-  context: ServerContext,
+  context: WriteContext,
   session: Session,
   operation: (currentUser: User) => Result,
+  task?: object,
 ): Promise<Result> {
-  return context.writeQueue.commit(() =>
-    operation(requireUser(context, session.tokenHash)),
+  return context.writeQueue.commit(
+    () => operation(requireUser(context, session.tokenHash)),
+    task,
   );
 }

@@ -58,3 +58,38 @@ test('rejects the whole batch that SQLITE_FULL rolls back, and recovers when spa
     ['fulfilled'],
   );
 });
+
+describe('with a delegate', () => {
+  const commitTasks = count =>
+    Array.from({length: count}, (_, index) =>
+      writeQueue.commit(() => insertValue(`task ${index}`) && 'local', {index}),
+    );
+
+  test('holds other writes until the delegate commits, and repeats only its failed task', async () => {
+    let resolveResults;
+    writeQueue = new WriteQueue(database, {
+      commitTasks: () => new Promise(resolve => (resolveResults = resolve)),
+    });
+    const writes = commitTasks(8);
+    const otherWrite = writeQueue.commit(() => insertValue('other'));
+    for (let index = 0; index < 5; index++) {
+      await new Promise(setImmediate);
+    }
+    expect(listValues()).toEqual([]);
+
+    const delegateResults = Array(7).fill('delegated');
+    resolveResults([undefined, ...delegateResults]);
+
+    expect(await Promise.all(writes)).toEqual(['local', ...delegateResults]);
+    await otherWrite;
+    expect(listValues()).toEqual(['other', 'task 0']);
+  });
+
+  test('commits every task itself while the delegate is unavailable', async () => {
+    writeQueue = new WriteQueue(database, {commitTasks: () => undefined});
+
+    await Promise.all(commitTasks(10));
+
+    expect(listValues()).toHaveLength(10);
+  });
+});
