@@ -57,7 +57,7 @@ export function ObservationListScreen(): ReactElement {
   const isEmpty = useObservations(state => state.observationList.length === 0);
   const isGuest = useSession(state => state.account === null);
   const lastCreatedId = useLastCreatedId();
-  const {query, updateQuery, matches} = useObservationQuery();
+  const {query, updateQuery, matches, listedMatches} = useObservationQuery();
   const [isSortOpen, setIsSortOpen] = useState(false);
   const listRef = useRef<FlatList<LoggedObservation>>(null);
   useScrollToTop(listRef);
@@ -130,7 +130,7 @@ export function ObservationListScreen(): ReactElement {
         // A new key returns to the top, even while another screen covers this one.
         key={`${query.sortOrder} ${lastCreatedId}`}
         ref={listRef}
-        data={matches}
+        data={listedMatches}
         renderItem={renderRow}
         windowSize={WINDOW_SIZE}
         keyboardDismissMode="on-drag"

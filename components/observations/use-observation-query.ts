@@ -19,6 +19,9 @@ export interface QueryControls {
   updateQuery(changes: Partial<ObservationQuery>): void;
 }
 
+/** Enough rows to fill a phone's screen. */
+const FIRST_PAINT_ROW_COUNT = 10;
+
 function useSearchLabels(): SearchLabels {
   const {t} = useTranslation();
   const {formatMonth} = useFormatters();
@@ -50,6 +53,8 @@ function revealLastSave(
 /** Holds the list's query, and relaxes it when it would hide a record that was just saved. */
 export function useObservationQuery(): QueryControls & {
   matches: readonly LoggedObservation[];
+  /** `matches`, or only its first rows until a new query has been painted. */
+  listedMatches: readonly LoggedObservation[];
 } {
   const store = useStores().observations;
   const observationList = useObservations(state => state.observationList);
@@ -71,21 +76,18 @@ export function useObservationQuery(): QueryControls & {
     [labels, store],
   );
 
-  // Fast typing then interrupts the rendering of rows for the earlier keystrokes.
-  const searchText = useDeferredValue(query.searchText);
-  const {type, group, sortOrder} = query;
-
+  const matches = useMemo(
+    () => applyQuery(observationList, query, labels),
+    [labels, observationList, query],
+  );
+  // FlatList would otherwise render its whole window of new rows before painting any.
+  const isQueryPainted = useDeferredValue(query) === query;
   return {
     query,
     updateQuery: changes => setQuery(current => ({...current, ...changes})),
-    matches: useMemo(
-      () =>
-        applyQuery(
-          observationList,
-          {searchText, type, group, sortOrder},
-          labels,
-        ),
-      [group, labels, observationList, searchText, sortOrder, type],
-    ),
+    matches,
+    listedMatches: isQueryPainted
+      ? matches
+      : matches.slice(0, FIRST_PAINT_ROW_COUNT),
   };
 }

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {getFormatters} from '../../translation/formatters';
 import {createFields, createObservation} from '../support/logged-observations';
 import {
@@ -133,4 +134,15 @@ test('mounts few of 10,000 rows, and loads only their thumbnails', async () => {
   expect(new Set(loadPhotoUri.mock.calls.map(([, , size]) => size))).toEqual(
     new Set(['thumbnail']),
   );
+});
+
+test('lists every match once the first rows of a new query have rendered', async () => {
+  await openLogbook({
+    observations: [
+      ...observations,
+      ...Array.from({length: 11}, () => createFields('nest', '2026-11-01')),
+    ],
+  });
+  await pressControl('Nest', 'radio');
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(12);
 });
