@@ -6,6 +6,9 @@ const DEVICE_LIBRARIES = [
   'react-native-(blob-util|image-picker|keychain|localize|maps|quick-crypto)',
 ];
 const REACT_PACKAGES = 'node_modules/(@types/)?(react|react-native)/';
+const SERVER_PACKAGES = Object.keys(
+  require('./server/package.json').dependencies,
+);
 
 function forbidImport(name, from, to) {
   return {name, severity: 'error', from, to};
@@ -38,6 +41,16 @@ module.exports = {
       'server-imports-only-models',
       {path: '^server/'},
       {pathNot: '^(server|models|node_modules)/', dependencyTypesNot: ['core']},
+    ),
+    // The server's production install has none of the app's packages.
+    forbidImport(
+      'server-reaches-only-its-own-packages',
+      {path: '^server/(main|cli)\\.ts$'},
+      {
+        path: 'node_modules/',
+        pathNot: `node_modules/(${SERVER_PACKAGES.join('|')})/`,
+        reachable: true,
+      },
     ),
     forbidImport(
       'device-libraries-only-in-adapters',
