@@ -4,7 +4,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import type {PendingRequest} from '../../models/account';
-import {createLocalTimestamp} from '../../models/timestamps';
 import {bottomDivider, Column, Row} from '../../stylesheets/layout';
 import {BodyText, CaptionText, RowTitle} from '../../stylesheets/typography';
 import {useSession} from '../app-context';
@@ -33,7 +32,6 @@ export function RequestRow({
   const showToast = useToast();
   const decideRequest = useSession(state => state.decideRequest);
   const {runAction, isBusy, errorMessage} = useAsyncAction();
-  const localCreatedAt = createLocalTimestamp(Date.parse(request.createdAt));
 
   function sendDecision(decision: 'approve' | 'reject'): void {
     runAction(async () => {
@@ -51,7 +49,7 @@ export function RequestRow({
     <Container role="group" aria-label={request.email} $gap={10}>
       <Column>
         <RowTitle>{request.institution}</RowTitle>
-        <CaptionText>{`${request.email} · ${formatDate(localCreatedAt)}`}</CaptionText>
+        <CaptionText>{`${request.email} · ${formatDate(request.createdAt)}`}</CaptionText>
       </Column>
       <BodyText>{request.justification}</BodyText>
       <FieldError message={errorMessage} />
