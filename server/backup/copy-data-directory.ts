@@ -1,4 +1,4 @@
-import {writeFileSync} from 'node:fs';
+import {closeSync, fdatasyncSync, openSync} from 'node:fs';
 import path from 'node:path';
 import type {Database} from 'better-sqlite3';
 import {getDatabasePath, getPhotoPath} from '../data-directory';
@@ -22,18 +22,21 @@ const PAGES_PER_STEP = 1000;
 /** Outside a read transaction, each commit of the server would restart the copy. */
 function copyDatabase(source: Database, targetPath: string): Promise<void> {
   return readSnapshot(source, async () => {
-    // SQLite would create the file readable by everyone.
-    writeFileSync(targetPath, '', {mode: 0o600, flag: 'wx'});
     const pageCount = Number(source.pragma('page_count', {simple: true}));
     const progress = new Progress('Copying the database', pageCount);
+    // SQLite would create the file readable by everyone.
+    const descriptor = openSync(targetPath, 'wx', 0o600);
     try {
       await source.backup(targetPath, {
         progress({remainingPages}) {
+          // One flush of the whole copy would stall the server's commits.
+          fdatasyncSync(descriptor);
           progress.update(pageCount - remainingPages);
           return PAGES_PER_STEP;
         },
       });
     } finally {
+      closeSync(descriptor);
       progress.stop();
     }
   });

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  constants,
   createWriteStream,
   lstatSync,
   mkdirSync,
@@ -16,7 +17,13 @@ import {OperatorError} from '../operator-error';
 import {syncDirectory} from '../sync-directory';
 
 const PARTIAL_PREFIX = '.honulog-partial-';
-const WRITE_BUFFER_BYTES = 1024 * 1024;
+const WRITE_BUFFER_BYTES = 4 * 1024 * 1024;
+/** With O_DSYNC, no large final flush stalls the commits of a server on the same disk. */
+const OUTPUT_FLAGS =
+  constants.O_WRONLY +
+  constants.O_CREAT +
+  constants.O_EXCL +
+  (constants.O_DSYNC ?? 0);
 /** A mount point has the first, and a refused server start leaves the second. */
 const IGNORED_ENTRY_NAMES = ['lost+found', 'server.lock'];
 
@@ -74,7 +81,11 @@ export async function writeOutputFile(
   mkdirSync(directory, {recursive: true});
   const partialPath = path.join(directory, PARTIAL_PREFIX + randomUUID());
   // An asynchronous open could create the file after the rollback.
-  const fd = openSync(partialPath, 'wx', file.isPrivate ? 0o600 : 0o666);
+  const fd = openSync(
+    partialPath,
+    OUTPUT_FLAGS,
+    file.isPrivate ? 0o600 : 0o666,
+  );
   await runWithRollback(partialPath, async () => {
     await pipeline(
       content,

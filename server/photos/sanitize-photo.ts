@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {ApiError} from '../../models/api-errors';
 import {MAX_PHOTO_DIMENSION_PX} from '../../models/limits';
@@ -13,6 +14,9 @@ const MAX_SCAN_COUNT = 500;
 
 /** Optimised Huffman tables would double the encoding time for a small gain. */
 export const JPEG_OPTIONS = {quality: 85, optimiseCoding: false};
+
+/** The thread pool's size: file operations would wait behind any further encoding. */
+const limitConcurrency = pLimit(4);
 
 // No input is decoded twice, so the operation cache would only retain memory.
 sharp.cache(false);
@@ -60,5 +64,7 @@ export async function sanitizePhoto(input: Buffer): Promise<Buffer> {
       `file exceeds the limit of ${MAX_PHOTO_DIMENSION_PX} pixels per side`,
     );
   }
-  return image.jpeg(JPEG_OPTIONS).toBuffer().catch(rejectInvalidPhoto);
+  return limitConcurrency(() => image.jpeg(JPEG_OPTIONS).toBuffer()).catch(
+    rejectInvalidPhoto,
+  );
 }
