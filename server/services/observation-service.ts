@@ -32,8 +32,7 @@ import {commitAsUser, type Session} from './session-service';
 /** On the writer thread, the session's buffers arrive as `Uint8Array`. */
 export interface CreationTask {
   session: Session;
-  body: ObservationPayload;
-  nowMs: number;
+  payload: ObservationPayload;
 }
 
 interface CreationResult {
@@ -82,10 +81,9 @@ function sumByteCounts(files: PhotoFile[]): number {
 
 function executeCreation(
   context: WriteContext,
-  {session, body, nowMs}: CreationTask,
+  {session, payload}: CreationTask,
 ): CreationResult {
   const {database} = context;
-  const payload = acceptObservation(body, nowMs);
   const record = findOwnRecord(context, session, payload.id);
   if (record) {
     return {observation: requireContent(record), isCreated: false};
@@ -120,7 +118,8 @@ export function createObservation(
   session: Session,
   body: ObservationPayload,
 ): Promise<CreationResult> {
-  return commitCreation(context, {session, body, nowMs: context.getNowMs()});
+  const payload = acceptObservation(body, context.getNowMs());
+  return commitCreation(context, {session, payload});
 }
 
 export async function replaceObservation(
