@@ -12,6 +12,11 @@ function getStackFrames({stack = '', message}: Error): string {
     .join('\n');
 }
 
+/** Drops a line that cannot be written. pino's own stream hangs the process on a full disk. */
+function getStandardOutput(): LogStream {
+  return process.stdout.on('error', () => undefined);
+}
+
 /**
  * The serializers are allowlists. A request is logged by its route pattern, never
  * its URL or address. An error is logged without its message, which can quote an
@@ -19,7 +24,7 @@ function getStackFrames({stack = '', message}: Error): string {
  */
 export function createLoggerOptions(stream: LogStream): FastifyLoggerOptions {
   return {
-    stream,
+    stream: stream ?? getStandardOutput(),
     serializers: {
       req: request => ({
         method: request.method,
