@@ -1,8 +1,10 @@
+import {isUtf8} from 'node:buffer';
 import rateLimit from '@fastify/rate-limit';
 import fastify, {LogController} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import {z} from 'zod';
+import {ApiError} from '../../models/api-errors';
 import {MAX_JSON_BODY_BYTES} from '../../models/limits';
 import {parseRequestInput} from '../../models/request-validation';
 import type {Settings} from '../config';
@@ -18,6 +20,20 @@ import type {ApiServer} from './types';
 
 /** Long enough for a photo over a weak mobile link. */
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
+
+/** The default parser would store U+FFFD for each byte of another encoding. */
+function configureBodyParser(app: ApiServer): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<Buffer>(
+    'application/json',
+    {parseAs: 'buffer'},
+    (request, body, done) =>
+      isUtf8(body)
+        ? parseJson(request, body.toString(), done)
+        : done(new ApiError('malformed_request', 'The body must be UTF-8')),
+  );
+}
 
 function configureSchemas(app: ApiServer): void {
   app.setValidatorCompiler<z.ZodType>(({schema}) => {
@@ -102,7 +118,7 @@ export async function createApp(
   }).withTypeProvider<ZodTypeProvider>();
   app.setErrorHandler(handleRequestError);
   app.setNotFoundHandler(rejectUnknownRoute);
-  app.removeContentTypeParser('text/plain');
+  configureBodyParser(app);
   configureSchemas(app);
   addConnectionHooks(app);
   addSecurityHeaders(app);

@@ -39,7 +39,7 @@ export class ApiClient {
     readonly token?: string,
   ) {}
 
-  /** Sends a plain object as JSON, and a string or a form unchanged. */
+  /** Sends a plain object as JSON, and a string, a buffer or a form unchanged. */
   async sendRequest(
     method: string,
     path: string,
@@ -54,7 +54,10 @@ export class ApiClient {
         ...(!isForm && {'content-type': 'application/json'}),
         ...headers,
       },
-      body: isForm || typeof body === 'string' ? body : JSON.stringify(body),
+      body:
+        isForm || Buffer.isBuffer(body) || typeof body === 'string'
+          ? (body as BodyInit)
+          : JSON.stringify(body),
     });
     const content = Buffer.from(await response.arrayBuffer());
     const isJson = response.headers.get('content-type')?.includes('json');

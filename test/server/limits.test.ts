@@ -153,6 +153,20 @@ test('accepts input at the limits, and returns any text unchanged', async () => 
   ).toBe(201);
 });
 
+test('refuses a body that is not UTF-8, instead of storing damaged text', async () => {
+  const json = JSON.stringify(buildPayload('live', {notes: 'été'}));
+
+  expect(
+    (await postObservation(Buffer.from(json, 'latin1'))).body.error,
+  ).toEqual({
+    code: 'malformed_request',
+    message: expect.stringContaining('UTF-8'),
+  });
+  expect((await postObservation(Buffer.from(`\uFEFF${json}`))).body.notes).toBe(
+    'été',
+  );
+});
+
 test('a full account can edit and delete but not add, and a removed photo frees its bytes', async () => {
   const {payload} = await user.createObservationWithPhoto();
   const pendingRecord = await user.createObservation();
