@@ -17,7 +17,10 @@ import {
   assertIdMatchesPath,
   assertRoleCanWrite,
 } from '../../models/observation-rules';
-import {parseRequestInput} from '../../models/request-validation';
+import {
+  createFieldError,
+  parseRequestInput,
+} from '../../models/request-validation';
 import {
   type FakeRequest,
   rejectNotFound,
@@ -134,11 +137,16 @@ export const observationRoutes: RouteTable = {
   },
 
   'GET /observations'(request) {
-    const {recordsById} = requireAccount(request);
+    const {recordsById, changeCount} = requireAccount(request);
     const {cursor, limit, includeDeleted} = parseRequestInput(
       observationQuerySchema,
       request.query,
     );
+    if (Number(cursor) > changeCount) {
+      throw createFieldError('validation_failed', {
+        cursor: 'is past the last stored change',
+      });
+    }
     const records = [...recordsById.values()].filter(
       ({item, changeNumber}) =>
         changeNumber > Number(cursor) &&

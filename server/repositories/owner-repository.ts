@@ -7,17 +7,24 @@ interface OwnerCounters {
   storedByteCount: number;
 }
 
+export function findOwnerCounters(
+  database: Database,
+  ownerId: Buffer,
+): OwnerCounters | undefined {
+  return getStatement<OwnerCounters>(
+    database,
+    `SELECT last_change_number AS changeNumber, stored_byte_count AS storedByteCount
+     FROM owners WHERE owner_id = ?`,
+  ).get(ownerId);
+}
+
 /** Allocates the owner's next change number, and adds `byteCountDelta` to their usage. */
 export function advanceOwnerCounters(
   database: Database,
   ownerId: Buffer,
   byteCountDelta: number,
 ): OwnerCounters {
-  const previous = getStatement<OwnerCounters>(
-    database,
-    `SELECT last_change_number AS changeNumber, stored_byte_count AS storedByteCount
-     FROM owners WHERE owner_id = ?`,
-  ).get(ownerId);
+  const previous = findOwnerCounters(database, ownerId);
   const changeNumber = (previous?.changeNumber ?? 0) + 1;
   const storedByteCount = (previous?.storedByteCount ?? 0) + byteCountDelta;
   getStatement(

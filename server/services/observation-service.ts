@@ -11,6 +11,7 @@ import {
   acceptObservation,
   assertCanReplace,
 } from '../../models/observation-rules';
+import {createFieldError} from '../../models/request-validation';
 import type {ServerContext, WriteContext} from '../context';
 import {
   findObservationRecord,
@@ -20,6 +21,7 @@ import {
   type ObservationRecord,
   updateObservation,
 } from '../repositories/observation-repository';
+import {findOwnerCounters} from '../repositories/owner-repository';
 import {
   deletePhotos,
   type PhotoFile,
@@ -183,6 +185,14 @@ export function listObservations(
   {cursor, limit, includeDeleted}: ObservationQuery,
 ): ObservationPage {
   const changeNumber = Number(cursor);
+  // The data was rolled back. The refusal makes a phone send what is missing.
+  if (
+    changeNumber > (findOwnerCounters(database, ownerId)?.changeNumber ?? 0)
+  ) {
+    throw createFieldError('validation_failed', {
+      cursor: 'is past the last stored change; list again without a cursor',
+    });
+  }
   const records = listChangedRecords(
     database,
     {ownerId, changeNumber},

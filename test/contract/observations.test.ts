@@ -278,7 +278,7 @@ describeContract('observations', api => {
     ]);
   });
 
-  test.each(['', 'mine=1&limit=0', 'mine=1&cursor=abc'])(
+  test.each(['', 'mine=1&limit=0', 'mine=1&cursor=abc', 'mine=1&cursor=1'])(
     'the list refuses the query "%s"',
     async query => {
       const {client} = await api.createUser();

@@ -309,6 +309,19 @@ describe('a server restored from an older backup', () => {
     },
   );
 
+  test('gets a lost record with no sign-in if a disk snapshot kept the tokens', async () => {
+    const {device, email} = await createSignedInDevice();
+    const ids = [await saveAndSync(device), await saveAndSync(device)];
+    await device.sync.syncNow();
+    server.instance.executeSql(`
+      UPDATE owners SET last_change_number = 1
+        WHERE owner_id = (SELECT owner_id FROM observations WHERE id = '${ids[1]}');
+      DELETE FROM observations WHERE id = '${ids[1]}'`);
+    expect(await listServerIds(email)).toEqual([ids[0]]);
+    await device.sync.syncNow();
+    expect(await listServerIds(email)).toEqual(ids);
+  });
+
   test('gets the records of an account that it lacks when the address signs up again', async () => {
     const backup = await server.createBackup();
     const {first, second, email, id} = await createTwoDevices();
