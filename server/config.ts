@@ -1,10 +1,23 @@
-import path from 'node:path';
 import {z} from 'zod';
+import {resolveUserPath} from './operations/resolve-user-path';
 import {OperatorError} from './operator-error';
 
 export type Environment = Record<string, string | undefined>;
 
-const positiveIntegerSchema = z.coerce.number().int().min(1);
+/** Digits only: `Number` would read 6.000, with a group separator, as 6. */
+const integerSchema = z.string().regex(/^\d+$/).transform(Number);
+
+const positiveIntegerSchema = integerSchema.pipe(z.int().min(1));
+
+/** Split here, because nodemailer would read `:` or `;` in a name as address syntax. */
+const mailboxSchema = z
+  .string()
+  .regex(/^(?:[^\s<>@]+@[^\s<>@]+|[^\r\n<>]*<[^\s<>@]+@[^\s<>@]+>)$/)
+  .transform(value => {
+    const [, name = '', address = value] =
+      /^"?(.*?)"?\s*<(.*)>$/.exec(value) ?? [];
+    return {name, address};
+  });
 
 /** A hop count or a list of proxy addresses. `true` trusts one hop, not all. */
 const trustProxySchema = z.union([
@@ -30,7 +43,7 @@ const trustProxySchema = z.union([
 const settingsSchema = z.object({
   DATA_DIR: z
     .string()
-    .transform(value => path.resolve(value))
+    .transform(value => resolveUserPath(value))
     .describe('the path of the directory for the database and the photos'),
   OWNER_ID_SECRET: z
     .string()
@@ -38,20 +51,16 @@ const settingsSchema = z.object({
     .describe('a secret of 32 characters or more'),
   SMTP_URL: z
     .url({protocol: /^smtps?$/, hostname: /./})
-    .describe('an smtp:// or smtps:// URL'),
-  MAIL_FROM: z
-    .string()
-    .regex(/^(?:[^\s<>@]+@[^\s<>@]+|[^\r\n<>]*<[^\s<>@]+@[^\s<>@]+>)$/)
-    .describe('an e-mail address, alone or as "Name <address>"'),
+    .describe('an smtp:// or smtps:// URL, with percent-encoded credentials'),
+  MAIL_FROM: mailboxSchema.describe(
+    'an e-mail address, alone or as "Name <address>"',
+  ),
   HOST: z
     .union([z.ipv4(), z.ipv6(), z.hostname()])
     .default('127.0.0.1')
     .describe('an IP address or a host name'),
-  PORT: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(65535)
+  PORT: integerSchema
+    .pipe(z.int().max(65535))
     .default(8080)
     .describe('an integer from 0 to 65535'),
   TRUST_PROXY: trustProxySchema
@@ -61,13 +70,13 @@ const settingsSchema = z.object({
     ),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema
     .default(6000)
-    .describe('a positive integer'),
+    .describe('a positive integer without separators'),
   AUTH_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema
     .default(300)
-    .describe('a positive integer'),
+    .describe('a positive integer without separators'),
   STORAGE_LIMIT_MIB: positiveIntegerSchema
     .default(20 * 1024)
-    .describe('a positive integer'),
+    .describe('a positive integer without separators'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,9 +1,9 @@
 import {statSync} from 'node:fs';
-import path from 'node:path';
 import {InvalidArgumentError} from 'commander';
 import {z} from 'zod';
 import type {CalendarDate} from '../../models/calendar-date';
 import {findChoice} from '../operations/find-choice';
+import {resolveUserPath} from '../operations/resolve-user-path';
 
 type OptionParser<Value> = (text: string) => Value;
 
@@ -12,8 +12,8 @@ export function parsePath(text: string): string {
   if (text === '') {
     throw new InvalidArgumentError('The path is empty.');
   }
-  const {npm_lifecycle_event: scriptName, INIT_CWD = ''} = process.env;
-  return path.resolve(scriptName === 'cli' ? INIT_CWD : '', text);
+  const {npm_lifecycle_event: scriptName, INIT_CWD} = process.env;
+  return resolveUserPath(text, scriptName === 'cli' ? INIT_CWD : '');
 }
 
 export function parseInputPath(text: string): string {

@@ -12,6 +12,13 @@ import {issueResetCode} from '../services/password-reset-service';
 import {MINUTE_MS, SECOND_MS} from '../time';
 import {MAIL_TEMPLATES} from './mail-templates';
 
+/** nodemailer's error. `response` can quote an address, so it is never logged. */
+interface SmtpError {
+  command?: string;
+  responseCode?: number;
+  response?: string;
+}
+
 const FIRST_RETRY_DELAY_MS = 5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
 const SMTP_TIMEOUT_MS = 15 * SECOND_MS;
@@ -50,9 +57,8 @@ async function sendMail(
  * Only the status codes 5.1.1 to 5.1.3 blame the address. Another 5xx reply, such
  * as a denied relay, can end when the operator corrects `SMTP_URL`.
  */
-function isRecipientRejected(error: unknown): boolean {
-  const {response = ''} = error as {response?: string};
-  return /^5\d\d[ -]5\.1\.[1-3]\b/.test(response);
+function isRecipientRejected({command, response = ''}: SmtpError): boolean {
+  return command === 'RCPT TO' && /^5\d\d[ -]5\.1\.[1-3]\b/.test(response);
 }
 
 /** Returns false if the entry must be retried. */
@@ -69,9 +75,10 @@ async function attemptDelivery(
     await sendMail(context, entry);
     return true;
   } catch (error) {
-    const isPermanent = isRecipientRejected(error);
+    const {command, responseCode} = error as SmtpError;
+    const isPermanent = isRecipientRejected(error as SmtpError);
     context.logger.warn(
-      {err: error, kind, attemptCount, isPermanent},
+      {err: error, command, responseCode, kind, attemptCount, isPermanent},
       'Mail delivery failed',
     );
     return isPermanent;

@@ -117,16 +117,20 @@ test("a user's text reaches no header, recipient or body", async () => {
 });
 
 test.each([
-  ['5.1.1 Unknown user', 0],
-  ['5.7.1 Relay access denied', 1],
+  ['RCPT TO', '5.1.1 Unknown user', 0],
+  ['RCPT TO', '5.7.1 Relay access denied', 1],
+  ['MAIL FROM', '5.1.1 Unknown sender', 1],
 ])(
-  'after the SMTP reply "550 %s", keeps %i mail queued and logs no address',
-  async (reply, expectedCount) => {
+  'when %s gets "550 %s", keeps %i mail queued and logs the cause but no address',
+  async (command, reply, expectedCount) => {
     const smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
-      onRcptTo: ({address}, _session, callback) =>
-        callback(new Error(`${reply} <${address}>`)),
+      [command === 'RCPT TO' ? 'onRcptTo' : 'onMailFrom']: (
+        {address},
+        _session,
+        callback,
+      ) => callback(new Error(`${reply} <${address}>`)),
     });
     const listener = smtpServer.listen(0, '127.0.0.1');
     await once(listener, 'listening');
@@ -146,6 +150,9 @@ test.each([
         user.userId,
       ),
     ).toHaveLength(expectedCount);
+    expect(server.logLines.join('')).toContain(
+      `"command":"${command}","responseCode":550`,
+    );
     expect(server.logLines.join('')).not.toContain(user.email);
   },
 );

@@ -1,4 +1,6 @@
 import {rmSync} from 'node:fs';
+import {homedir} from 'node:os';
+import path from 'node:path';
 import {readServerSettings, readSettings} from '../../server/config';
 import {getDatabasePath} from '../../server/data-directory';
 import {SCHEMA_VERSION} from '../../server/migrations';
@@ -20,6 +22,7 @@ describe('settings', () => {
     ['MAIL_FROM', 'Honulog'],
     ['TRUST_PROXY', 'nginx'],
     ['RATE_LIMIT_PER_MINUTE', '0'],
+    ['RATE_LIMIT_PER_MINUTE', '6.000'],
     ['STORAGE_LIMIT_MIB', '5 GB'],
   ])('refuses %s=%s', (name, value) => {
     expect(() => readSettings({[name]: value}, [name])).toThrow(
@@ -37,14 +40,24 @@ describe('settings', () => {
   );
 
   test.each([
-    ['False', 0],
-    ['TRUE', 1],
-    [' 2 ', 2],
-    ['127.0.0.1 , 10.0.0.0/8', ['127.0.0.1', '10.0.0.0/8']],
-  ])('reads TRUST_PROXY=%j as %j', (value, expected) => {
-    expect(readSettings({TRUST_PROXY: value}, ['TRUST_PROXY'])).toEqual({
-      TRUST_PROXY: expected,
-    });
+    ['TRUST_PROXY', 'False', 0],
+    ['TRUST_PROXY', 'TRUE', 1],
+    ['TRUST_PROXY', ' 2 ', 2],
+    ['TRUST_PROXY', '127.0.0.1 , 10.0.0.0/8', ['127.0.0.1', '10.0.0.0/8']],
+    ['DATA_DIR', '~/honulog', path.join(homedir(), 'honulog')],
+    ['MAIL_FROM', 'a@example.org', {name: '', address: 'a@example.org'}],
+    [
+      'MAIL_FROM',
+      '"Honu" <a@example.org>',
+      {name: 'Honu', address: 'a@example.org'},
+    ],
+    [
+      'MAIL_FROM',
+      'Honu: Mo’orea <a@example.org>',
+      {name: 'Honu: Mo’orea', address: 'a@example.org'},
+    ],
+  ])('reads %s=%j', (name, value, expected) => {
+    expect(readSettings({[name]: value}, [name])).toEqual({[name]: expected});
   });
 });
 
