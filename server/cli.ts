@@ -1,5 +1,5 @@
 import {constants} from 'node:os';
-import {Command} from 'commander';
+import {Command, type Option} from 'commander';
 import {createBackupCommand} from './commands/create-backup';
 import {decryptLocationsCommand} from './commands/decrypt-locations';
 import {exportObservationsCommand} from './commands/export-observations';
@@ -7,9 +7,8 @@ import {generateKeysCommand} from './commands/generate-keys';
 import {generateReportCommand} from './commands/generate-report';
 import {restoreBackupCommand} from './commands/restore-backup';
 import {setRoleCommand} from './commands/set-role';
-import {OperatorError, reportFatalError} from './operator-error';
+import {reportFatalError} from './operator-error';
 import {version} from './package.json';
-import {getSystemErrorCode} from './system-errors';
 
 // A signal's default action skips the `exit` listeners that remove partial output.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
@@ -18,25 +17,34 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
 
 // A command's file declares its options, and imports its implementation only
 // when it runs, so that no command loads another's native modules or settings.
-new Command('honulog')
+const COMMANDS = [
+  generateKeysCommand,
+  setRoleCommand,
+  exportObservationsCommand,
+  decryptLocationsCommand,
+  generateReportCommand,
+  createBackupCommand,
+  restoreBackupCommand,
+];
+
+/** Without `--`, npm passes an option as a variable and not as an argument. */
+function isConsumedByNpm(option: Option): boolean {
+  return `npm_config_${option.name().replaceAll('-', '_')}` in process.env;
+}
+
+const program = new Command('honulog')
   .description('Operate a Honulog server and its dataset.')
   .version(version)
-  .addCommand(generateKeysCommand)
-  .addCommand(setRoleCommand)
-  .addCommand(exportObservationsCommand)
-  .addCommand(decryptLocationsCommand)
-  .addCommand(generateReportCommand)
-  .addCommand(createBackupCommand)
-  .addCommand(restoreBackupCommand)
   .addHelpText(
     'after',
     '\nExit status: 0 complete, 1 failed with no output, 2 written with warnings.',
-  )
-  .parseAsync()
-  .catch((error: Error) =>
-    reportFatalError(
-      getSystemErrorCode(error).startsWith('SQLITE_')
-        ? new OperatorError(`Database operation failed: ${error.message}`)
-        : error,
-    ),
   );
+for (const command of COMMANDS) {
+  if (command.options.some(isConsumedByNpm)) {
+    command.showHelpAfterError(
+      `Put -- before the command: npm run cli -- ${command.name()} [options]`,
+    );
+  }
+  program.addCommand(command);
+}
+program.parseAsync().catch(reportFatalError);

@@ -1,6 +1,6 @@
 import {mkdirSync} from 'node:fs';
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
+import {openSqliteFile} from './database/open-sqlite-file';
 import {getSystemErrorCode} from './system-errors';
 import {OperatorError} from './operator-error';
 
@@ -28,7 +28,7 @@ export function getPhotoPath(dataDirectory: string, remoteKey: string): string {
  */
 export function lockDataDirectory(dataDirectory: string): () => void {
   mkdirSync(dataDirectory, {recursive: true, mode: 0o700});
-  const lock = new Sqlite(path.join(dataDirectory, 'server.lock'), {
+  const lock = openSqliteFile(path.join(dataDirectory, 'server.lock'), {
     timeout: 0,
   });
   try {

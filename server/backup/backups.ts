@@ -1,7 +1,7 @@
 import {statSync} from 'node:fs';
-import Sqlite from 'better-sqlite3';
 import {getDatabasePath, lockDataDirectory} from '../data-directory';
 import {openExistingDatabase} from '../database/open-database';
+import {openSqliteFile} from '../database/open-sqlite-file';
 import {writeOutputDirectory} from '../operations/atomic-output';
 import {
   describeSkippedPhotos,
@@ -54,7 +54,7 @@ export async function restoreBackup(
         // Keeps a server from creating an empty database during the copy.
         releaseLock = lockDataDirectory(dataDirectory);
         return copyDataDirectory(
-          new Sqlite(databasePath, {readonly: true}),
+          openSqliteFile(databasePath, {readonly: true}),
           stagingDirectory,
         );
       },

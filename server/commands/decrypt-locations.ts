@@ -1,7 +1,11 @@
 import {Command} from 'commander';
 import type {LocationFormat} from '../decryption/location-writers';
 import {formatCount} from '../operations/format-count';
-import {createChoiceParser, parseInputPath, parsePath} from './option-parsers';
+import {
+  createChoiceParser,
+  createOutputPathParser,
+  parseInputPath,
+} from './option-parsers';
 import {printResult} from './print-result';
 import {createPrivateKeyOption} from './private-key-option';
 
@@ -25,7 +29,7 @@ export const decryptLocationsCommand = new Command('decrypt-locations')
   .requiredOption(
     '--output <path>',
     'file to write, readable only by its owner',
-    parsePath,
+    createOutputPathParser(['.csv', '.geojson', '.json']),
   )
   .option(
     '--format <format>',

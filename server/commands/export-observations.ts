@@ -9,6 +9,7 @@ import {OperatorError} from '../operator-error';
 import {
   createChoiceParser,
   createListParser,
+  createOutputPathParser,
   parseDate,
   parseInputPath,
   parsePath,
@@ -84,7 +85,11 @@ export const exportObservationsCommand = new Command('export-observations')
   .description(
     'Export the dataset as a private CSV file or a public Darwin Core Archive. Reads DATA_DIR, and works while the server runs.',
   )
-  .requiredOption('--output <path>', 'file to write', parsePath)
+  .requiredOption(
+    '--output <path>',
+    'file to write',
+    createOutputPathParser(['.csv', '.zip']),
+  )
   .option(
     '--format <format>',
     'csv or dwca (default: dwca for a .zip output, otherwise csv)',

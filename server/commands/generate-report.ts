@@ -1,7 +1,11 @@
 import {Command} from 'commander';
 import {formatCount} from '../operations/format-count';
 import {OperatorError} from '../operator-error';
-import {parseInputPath, parseMonthNumber, parsePath} from './option-parsers';
+import {
+  createOutputPathParser,
+  parseInputPath,
+  parseMonthNumber,
+} from './option-parsers';
 import {printResult} from './print-result';
 import {createPrivateKeyOption} from './private-key-option';
 
@@ -23,7 +27,11 @@ export const generateReportCommand = new Command('generate-report')
     'CSV file from export-observations',
     parseInputPath,
   )
-  .requiredOption('--output <path>', 'HTML file to write', parsePath)
+  .requiredOption(
+    '--output <path>',
+    'HTML file to write',
+    createOutputPathParser(['.html']),
+  )
   .option('--title <text>', "the page's title", 'Sea turtle monitoring report')
   .option(
     '--beaches-file <path>',

@@ -7,6 +7,9 @@ import {resolveUserPath} from '../operations/resolve-user-path';
 
 type OptionParser<Value> = (text: string) => Value;
 
+const FORMAT_EXTENSION_PATTERN =
+  /\.(?:csv|docx?|(?:geo)?json|gpkg|gpx|html|key|km[lz]|ods|pdf|pem|shp|sqlite|xlsx?|zip)$/i;
+
 /** `npm run` changes to the package's directory, and stores the user's in `INIT_CWD`. */
 export function parsePath(text: string): string {
   if (text === '') {
@@ -22,6 +25,24 @@ export function parseInputPath(text: string): string {
     throw new InvalidArgumentError(`There is no file at "${filePath}".`);
   }
   return filePath;
+}
+
+/** Refuses the extension of another format, which also keeps an output from replacing a key. */
+export function createOutputPathParser(
+  extensions: string[],
+): OptionParser<string> {
+  return text => {
+    if (text.endsWith('/')) {
+      throw new InvalidArgumentError('Expected a file, not a directory.');
+    }
+    const extension = FORMAT_EXTENSION_PATTERN.exec(text)?.[0];
+    if (extension && !findChoice(extensions, extension)) {
+      throw new InvalidArgumentError(
+        `This command writes ${extensions.join(' or ')}, not ${extension}.`,
+      );
+    }
+    return parsePath(text);
+  };
 }
 
 export function parseDate(text: string): CalendarDate {

@@ -1,5 +1,5 @@
-import {existsSync, writeFileSync} from 'node:fs';
-import Sqlite, {type Database} from 'better-sqlite3';
+import {existsSync, statSync, writeFileSync} from 'node:fs';
+import type {Database, Options} from 'better-sqlite3';
 import {getDatabasePath, getPhotoDirectory} from '../data-directory';
 import {
   migrateDatabase,
@@ -7,6 +7,7 @@ import {
   SCHEMA_VERSION,
 } from '../migrations';
 import {OperatorError} from '../operator-error';
+import {openSqliteFile} from './open-sqlite-file';
 
 const WRITER_PRAGMAS = `
   PRAGMA journal_mode = WAL;
@@ -19,10 +20,13 @@ const WRITER_PRAGMAS = `
 
 function openConnection(
   databasePath: string,
-  options: Sqlite.Options,
+  options: Options,
   initializeConnection: (database: Database) => void,
 ): Database {
-  const database = new Sqlite(databasePath, {...options, fileMustExist: true});
+  const database = openSqliteFile(databasePath, {
+    ...options,
+    fileMustExist: true,
+  });
   try {
     if (!options.readonly) {
       database.exec(WRITER_PRAGMAS);
@@ -62,7 +66,8 @@ export function openExistingDatabase(
   options: {readonly: boolean},
 ): Database {
   const databasePath = getDatabasePath(dataDirectory);
-  if (!existsSync(databasePath)) {
+  // Unlike existsSync, this throws if the directory cannot be read.
+  if (!statSync(databasePath, {throwIfNoEntry: false})) {
     throw new OperatorError(
       `DATA_DIR "${dataDirectory}" has no database; check the path, or start the server once`,
     );

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {
+  accessSync,
   constants,
   createWriteStream,
   lstatSync,
@@ -79,6 +80,8 @@ export async function writeOutputFile(
   assertReplaceable(file);
   const directory = path.dirname(file.outputPath);
   mkdirSync(directory, {recursive: true});
+  // The error then names the directory, and not the partial file.
+  accessSync(directory, constants.W_OK);
   const partialPath = path.join(directory, PARTIAL_PREFIX + randomUUID());
   // An asynchronous open could create the file after the rollback.
   const fd = openSync(

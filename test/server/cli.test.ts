@@ -1,7 +1,8 @@
 import {createPublicKey, hash} from 'node:crypto';
-import {readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import fs, {readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {formatKeyFingerprint} from '../../models/key-fingerprint';
+import {getDatabasePath} from '../../server/data-directory';
 import {setAccountRole} from '../../server/operations/set-account-role';
 import {writeKeyPair} from '../../server/operations/write-key-pair';
 import {
@@ -97,6 +98,28 @@ describe('set-role', () => {
       status: 1,
       stderr: expect.stringMatching(/^error: DATA_DIR must be .*not set\n$/),
     });
+  });
+
+  test('reports a damaged database without a stack trace', () => {
+    writeFileSync(getDatabasePath(directory), 'not a database');
+
+    expect(
+      runCli(['set-role', '--email', 'moana@example.org', '--role', 'admin'], {
+        DATA_DIR: directory,
+      }).stderr,
+    ).toBe('error: Database operation failed: file is not a database\n');
+  });
+
+  test('names the database that the user may not write', () => {
+    writeFileSync(getDatabasePath(directory), '');
+    // File modes do not restrict root, so the refusal is injected.
+    jest.spyOn(fs, 'accessSync').mockImplementationOnce((filePath, mode) => {
+      throw new Error(`EACCES ${filePath} ${mode}`);
+    });
+
+    expect(() =>
+      setAccountRole(directory, 'moana@example.org', 'admin'),
+    ).toThrow(`EACCES ${getDatabasePath(directory)} ${fs.constants.W_OK}`);
   });
 
   test('creates no database in a mistyped DATA_DIR', () => {

@@ -31,12 +31,22 @@ test.each([
     'is after --end-date',
   ],
   ['generate-report --output a --input b', 'There is no file at'],
+  ['export-observations --output a/', 'Expected a file, not a directory'],
+  ['export-observations --output a.XLSX', 'writes .csv or .zip, not .XLSX'],
+  ['decrypt-locations --output a.kml', 'not .kml'],
+  ['generate-report --output private.pem', 'writes .html, not .pem'],
 ])('refuses "%s" in one line', (commandLine, message) => {
   const {status, stderr} = runCli(commandLine.split(' '), buildEnvironment());
 
   expect(status).toBe(1);
   expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(message)]);
   expect(readdirSync(directory)).toEqual([]);
+});
+
+test('says that -- is missing when npm has consumed an option', () => {
+  expect(
+    runCli(['export-observations'], {npm_config_output: 'a.csv'}).stderr,
+  ).toContain('npm run cli -- export-observations');
 });
 
 test.each([
