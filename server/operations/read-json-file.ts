@@ -18,7 +18,10 @@ export function readJsonFile<Content>(
   filePath: string,
   schema: z.ZodType<Content>,
 ): Content {
-  const result = schema.safeParse(parseJson(readFileSync(filePath), filePath));
+  const result = schema.safeParse(parseJson(readFileSync(filePath), filePath), {
+    error: issue =>
+      issue.input === undefined ? 'A required value is missing' : undefined,
+  });
   if (!result.success) {
     const issues = result.error.issues.slice(0, MAX_LISTED_ISSUE_COUNT);
     throw new OperatorError(

@@ -23,8 +23,16 @@ const polygonSchema = z
   )
   .min(1);
 
+/** A conversion from KML or a shapefile gives `Name` or `NAME`. */
+const propertiesSchema = z
+  .record(z.string(), z.unknown())
+  .transform(properties => ({
+    name: properties.name ?? properties.Name ?? properties.NAME,
+  }))
+  .pipe(z.object({name: z.string().trim().normalize().min(1)}));
+
 const beachSchema = z.object({
-  properties: z.object({name: z.string().trim().normalize().min(1)}),
+  properties: propertiesSchema,
   geometry: z.discriminatedUnion(
     'type',
     [

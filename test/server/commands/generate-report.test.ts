@@ -159,10 +159,10 @@ test('beach totals add up, and the page has no coordinate, day, note or marker',
   });
 
   const {body, warnings, listRows} = await renderReport(
-    writeBeaches(
-      buildBeach('Temae', -17.6, -17.5),
-      buildBeach('Āfareaitu', -17.6, -17.1),
-    ),
+    writeBeaches(buildBeach('Temae', -17.6, -17.5), {
+      ...buildBeach('', -17.6, -17.1),
+      properties: {Name: 'Āfareaitu'},
+    }),
   );
 
   expect(
