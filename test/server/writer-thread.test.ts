@@ -48,13 +48,13 @@ test('the writer thread applies the same rules as the main thread', async () => 
     foreignPayload,
     buildPayload('live', {notes: 'At -17.5388, -149.8295'}),
     repeatedPayload,
-    ...buildPayloads(5),
+    ...buildPayloads(6),
   ]);
 
   const threadResults = await commitTasksSpy.mock.results[0].value;
-  expect(threadResults.filter(Boolean)).toHaveLength(6);
+  expect(threadResults.filter(Boolean)).toHaveLength(7);
   expect(responses.map(response => response.statusCode)).toEqual([
-    404, 422, 200, 201, 201, 201, 201, 201,
+    404, 422, 200, 201, 201, 201, 201, 201, 201,
   ]);
   expect(await user.listObservations()).toEqual(
     responses.slice(2).map(response => response.json()),
