@@ -29,7 +29,10 @@ export class WriterThread implements WriteDelegate {
         recordTiming: false,
       }).on('error', error => this.handleFailure(error));
       this.startup = this.pool.run([]).then(
-        () => (this.isReady = true),
+        () => {
+          this.isReady = true;
+          this.logger.info('Writer thread started');
+        },
         error => this.handleFailure(error),
       );
     }
