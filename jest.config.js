@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {'\\.(tsx?|mjs)$': ['@swc/jest', {jsc: {target: 'es2022'}}]},
@@ -14,6 +16,8 @@ function createProject(name, options) {
 }
 
 module.exports = {
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 90_000,
   reporters: ['default', '<rootDir>/test/support/summary-reporter.js'],
   projects: [
