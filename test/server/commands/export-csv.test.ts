@@ -67,7 +67,8 @@ test('exports every field of every type', async () => {
       Object.fromEntries(
         Object.entries({...common, ...details}).map(([name, value]) => [
           name,
-          String(value ?? ''),
+          // One random ciphertext in 64 starts with a plus sign.
+          String(value ?? '').replace(/^\+/, "'+"),
         ]),
       ),
     ),
