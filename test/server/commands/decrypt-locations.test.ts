@@ -79,6 +79,14 @@ test('adds positions to an export, also for a ciphertext that starts with a plus
   expect(getFileMode(outputPath)).toBe('600');
 });
 
+test('decrypts the version 1 ciphertext fixture', async () => {
+  const {outputPath} = await decryptFile(
+    require.resolve('../../fixtures/ciphertext-v1.csv'),
+  );
+
+  expect(readCsvRows(outputPath)).toMatchObject([POSITION_CELLS]);
+});
+
 test('keeps the order of rows across threads and several keys', () => {
   const latitudes = Array.from({length: 400}, (_, index) => index / 7);
   const inputPath = writeInputRows(
