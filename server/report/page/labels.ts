@@ -1,13 +1,10 @@
-import type {SpeciesCode} from '../../../models/species-codes';
+import {
+  ENGLISH_SPECIES_NAMES,
+  type SpeciesCode,
+} from '../../../models/species-codes';
 
 export const SPECIES_NAMES: Record<SpeciesCode, string> = {
-  Cm: 'Green turtle',
-  Cc: 'Loggerhead',
-  Ei: 'Hawksbill',
-  Lo: 'Olive ridley',
-  Lk: 'Kemp’s ridley',
-  Dc: 'Leatherback',
-  Nd: 'Flatback',
+  ...ENGLISH_SPECIES_NAMES,
   unknown: 'Unidentified',
 };
 

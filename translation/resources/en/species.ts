@@ -1,12 +1,8 @@
+import {ENGLISH_SPECIES_NAMES} from '../../../models/species-codes';
+
 export const species = {
   names: {
-    Cm: 'Green turtle',
-    Cc: 'Loggerhead',
-    Ei: 'Hawksbill',
-    Lo: 'Olive ridley',
-    Lk: 'Kemp’s ridley',
-    Dc: 'Leatherback',
-    Nd: 'Flatback',
+    ...ENGLISH_SPECIES_NAMES,
     unknown: 'Unknown',
   },
   regions: {
