@@ -20,8 +20,13 @@ export function useSyncResult(): Required<ComponentProps<typeof EmptyState>> {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isGuest = useSession(state => state.account === null);
-  const hasRefusal = useObservations(hasRefusedObservation);
-  const {isOnline, errorCode, syncNow} = useSyncStatus(state => state);
+  const {isOnline, progress, errorCode, syncNow} = useSyncStatus(
+    state => state,
+  );
+  // During a sync the result is not shown, and every upload would repeat the scan.
+  const hasRefusal = useObservations(
+    state => progress === null && hasRefusedObservation(state),
+  );
   const doneAction = {label: t('common.done'), onPress: navigation.goBack};
   if (isGuest) {
     return {
