@@ -44,6 +44,8 @@ test("a full run with default settings contacts only the project's server and re
     getButton(page, 'Library'),
     await createPhotoFixture(),
   );
+  // The import moves the fields below it, so a press during it can miss.
+  await getButton(page, 'Remove photo 1').waitFor();
   await pressButtons(page, 'Choose on the map', 'Zoom in', 'Use this location');
   await selectOption(page, 'Green turtle');
   await selectOption(page, 'Intact');
